@@ -1,0 +1,9 @@
+const path = require('node:path')
+const { createMetroConfig } = require('../createMetroConfig')
+
+const config = createMetroConfig(__dirname)
+config.watchFolders = [path.join(__dirname, '..')]
+// expo-sqlite runs as WebAssembly in the browser preview.
+config.resolver.assetExts.push('wasm')
+
+module.exports = config
