@@ -1,6 +1,5 @@
-import type { ExpoConfig } from 'expo/config'
-
-const config: ExpoConfig = {
+/** @type {import('expo/config').ExpoConfig} */
+module.exports = {
   name: 'Retick',
   slug: 'retick',
   scheme: 'retick',
@@ -11,5 +10,3 @@ const config: ExpoConfig = {
   android: { package: 'app.retick' },
   plugins: ['expo-router', 'expo-sqlite', 'expo-localization', 'expo-background-task'],
 }
-
-export default config
