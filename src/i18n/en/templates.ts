@@ -1,1 +1,31 @@
-export const templates = {} as const
+import { builtInTemplates } from './builtInTemplates'
+
+export const templates = {
+  title: 'Templates',
+  savedSection: 'Yours',
+  builtInSection: 'Built in',
+  noSavedTitle: 'No saved templates yet',
+  noSavedHelp: 'Choose “Save as template” in a table’s menu to use its rows again.',
+  rowCount_one: '{{count, number}} row',
+  rowCount_other: '{{count, number}} rows',
+  summary_one: '{{name}}, {{count, number}} row',
+  summary_other: '{{name}}, {{count, number}} rows',
+  startFrom: 'Start from',
+  blankTable: 'Blank table',
+  use: 'Use this template',
+  options: 'Options for {{name}}',
+  rename: 'Rename',
+  renameTitle: 'Rename template',
+  nameLabel: 'Template name',
+  delete: 'Delete template',
+  deleteTitle: 'Delete “{{name}}”?',
+  deleteHelp: 'Tables made from it stay as they are. This can’t be undone.',
+  saved: 'Saved “{{name}}” to Templates',
+  deleted: 'Deleted “{{name}}”',
+  noRowsTitle: 'No rows',
+  noRowsHelp: 'This template keeps only its icon and column names.',
+  missingTitle: 'Template not found',
+  missingHelp: 'It may have been deleted.',
+  browse: 'Browse templates',
+  builtIn: builtInTemplates,
+} as const
