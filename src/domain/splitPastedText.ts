@@ -1,0 +1,56 @@
+import type { CellGrid } from './cellGrid'
+import { trimPadding } from './listMarkers'
+
+interface ScannedCell {
+  value: string
+  /** The index of the tab or line feed after the cell. */
+  endIndex: number
+}
+
+/** Replaces every kind of line break with a line feed. */
+export function normalizeLineBreaks(text: string): string {
+  return text.replace(/\r\n?|[\v\f\u0085\u2028\u2029]/g, '\n')
+}
+
+/** Returns null unless quotes enclose the whole cell, as a spreadsheet writes them. */
+function scanQuotedCell(text: string, startIndex: number): ScannedCell | null {
+  if (text[startIndex] !== '"') return null
+  let quoteIndex = text.indexOf('"', startIndex + 1)
+  while (quoteIndex !== -1 && text[quoteIndex + 1] === '"') {
+    quoteIndex = text.indexOf('"', quoteIndex + 2)
+  }
+  if (quoteIndex === -1 || !/[\t\n]/.test(text.charAt(quoteIndex + 1))) return null
+  const content = text.slice(startIndex + 1, quoteIndex)
+  // A tab between the quotes means that they belong to different cells.
+  if (content.includes('\t')) return null
+  return { value: content.replace(/""/g, '"'), endIndex: quoteIndex + 1 }
+}
+
+function scanPlainCell(text: string, startIndex: number): ScannedCell {
+  const separator = /[\t\n]/g
+  separator.lastIndex = startIndex
+  const endIndex = separator.exec(text)?.index ?? text.length
+  return { value: text.slice(startIndex, endIndex), endIndex }
+}
+
+/**
+ * Splits clipboard text at line breaks and tabs. A CSV parser does not fit: clipboard text has
+ * unbalanced quotes, and each of them would absorb the lines that follow it.
+ */
+export function splitPastedText(pastedText: string): CellGrid {
+  const text = `${normalizeLineBreaks(pastedText.replace(/^\ufeff/, ''))}\n`
+  const hasColumns = text.includes('\t')
+  const grid: CellGrid = []
+  let cells: string[] = []
+  let index = 0
+  while (index < text.length) {
+    const cell = (hasColumns ? scanQuotedCell(text, index) : null) ?? scanPlainCell(text, index)
+    cells.push(trimPadding(cell.value))
+    if (text[cell.endIndex] === '\n') {
+      grid.push(cells)
+      cells = []
+    }
+    index = cell.endIndex + 1
+  }
+  return grid
+}
