@@ -1,0 +1,3 @@
+import type { DriveProvider } from './CloudDrive'
+
+export declare const nativeDriveProvider: DriveProvider
