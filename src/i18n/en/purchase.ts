@@ -1,1 +1,37 @@
-export const purchase = {} as const
+export const purchase = {
+  removeAds: 'Remove ads',
+  removeAdsForPrice: 'Remove ads for {{price}}',
+  oneTime: 'One-time purchase',
+  loadingPrice: 'Loading the price',
+  waitingForStore: 'Waiting for the store',
+  storeUnavailable: 'Can’t reach the store',
+  retry: 'Retry',
+  pending: 'Pending',
+  pendingHint: 'Waiting for payment approval',
+  owned: 'Ads removed',
+  ownedHint: 'Thank you for supporting Retick',
+  restore: 'Restore purchases',
+  notices: {
+    purchase: {
+      owned: 'Purchase complete. The ads are gone.',
+      pending: 'The ads will go once the payment is approved.',
+      notOwned: 'The payment wasn’t approved.',
+      cancelled: 'Purchase cancelled.',
+      failed: 'The purchase didn’t go through. Check your connection and payment method.',
+    },
+    restore: {
+      owned: 'Purchase restored.',
+      pending: 'Your payment is still waiting for approval.',
+      notOwned: 'Nothing to restore for this store account.',
+      cancelled: 'Restore cancelled.',
+      failed: 'Couldn’t reach the store. Check your connection and try again.',
+    },
+    saveFailed: 'Couldn’t save your purchase on this device. Free up some storage.',
+  },
+  banner: {
+    badge: 'Ad',
+    title: 'Retick without ads',
+    message: 'Pay once, keep it for good',
+    label: 'Ad: Retick without ads. Pay once, keep it for good',
+  },
+} as const
