@@ -1,12 +1,54 @@
+const tokens = require('./src/design/tokens.json')
+
+const APP_NAME = 'Retick'
+const APP_ID = 'app.retick'
+const APP_GROUP_ID = `group.${APP_ID}`
+
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = {
-  name: 'Retick',
+  name: APP_NAME,
   slug: 'retick',
   scheme: 'retick',
   version: '1.0.0',
   platforms: ['ios', 'android'],
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: 'app.retick', supportsTablet: true },
-  android: { package: 'app.retick' },
-  plugins: ['expo-router', 'expo-sqlite', 'expo-localization', 'expo-background-task'],
+  primaryColor: tokens.light.primary,
+  ios: {
+    bundleIdentifier: APP_ID,
+    buildNumber: '1',
+    // Interactive widgets need iOS 17.
+    deploymentTarget: '17.0',
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APP_ID,
+    versionCode: 1,
+    // Expo's template, expo-file-system and NetInfo declare these for features that the app omits.
+    blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  experiments: { inlineModules: { watchedDirectories: ['app-intents'] } },
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    'expo-sqlite',
+    'expo-localization',
+    'expo-background-task',
+    'react-native-cloud-storage',
+    [
+      'expo-share-intent',
+      {
+        iosActivationRules: { NSExtensionActivationSupportsText: true },
+        iosAppGroupIdentifier: APP_GROUP_ID,
+        iosShareExtensionDisplayName: APP_NAME,
+        androidIntentFilters: ['text/*'],
+      },
+    ],
+    'expo-app-intents',
+    './plugins/withAppActions',
+  ],
 }
