@@ -1,5 +1,6 @@
-import { MAX_CELL_LENGTHS } from './limits'
+import { MAX_CELL_LENGTHS, MAX_LABEL_LENGTH, MAX_NAME_LENGTH } from './limits'
 import type { RowContent, TextColumn } from './row'
+import type { TableDetails } from './table'
 
 /** Counts code points, the unit of every length limit. */
 export function countCharacters(text: string): number {
@@ -30,4 +31,23 @@ export function isCellTooLong(column: TextColumn, text: string): boolean {
 
 export function isRowTooLong(row: RowContent): boolean {
   return isCellTooLong('category', row.category) || isCellTooLong('item', row.item)
+}
+
+const MAX_TABLE_TEXT_LENGTHS = [
+  ['name', MAX_NAME_LENGTH],
+  ['categoryLabel', MAX_LABEL_LENGTH],
+  ['itemLabel', MAX_LABEL_LENGTH],
+] as const
+
+/** Trims and truncates the name and labels among `values`. Throws if one of them is blank. */
+export function normalizeTableText<Values extends Partial<TableDetails>>(values: Values): Values {
+  let result = values
+  for (const [field, maxLength] of MAX_TABLE_TEXT_LENGTHS) {
+    const value = values[field]
+    if (value === undefined) continue
+    const text = truncateText(toSingleLine(value), maxLength).trimEnd()
+    if (text === '') throw new Error(`Table field "${field}" must not be blank`)
+    result = { ...result, [field]: text }
+  }
+  return result
 }

@@ -17,6 +17,27 @@ import { sync } from './en/sync'
 import { tables } from './en/tables'
 import { templates } from './en/templates'
 import { voice } from './en/voice'
-import { widg.ts } from './en/widg.ts'
+import { widgets } from './en/widgets'
 
-export const english = { app,backup,common,exporting,grid,help,history,importing,pastRuns,purchase,reset,search,settings,share,suggestions,sync,tables,templates,voice,widg.ts, } as const
+export const english = {
+  app,
+  backup,
+  common,
+  exporting,
+  grid,
+  help,
+  history,
+  importing,
+  pastRuns,
+  purchase,
+  reset,
+  search,
+  settings,
+  share,
+  suggestions,
+  sync,
+  tables,
+  templates,
+  voice,
+  widgets,
+} as const
