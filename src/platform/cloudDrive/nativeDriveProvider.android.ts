@@ -63,14 +63,12 @@ async function createFile(directory: Directory, name: string, text: string): Pro
   const file = directory.createFile(name, JSON_MIME_TYPE)
   try {
     await file.write(text)
-    const driveFile = await verifyFile(file, text)
-    if (!driveFile) throw new Error(`The content of ${file.uri} differs from the written text`)
-    return driveFile
   } catch (error) {
     // On a full drive, each retry would otherwise leave one more empty file.
     removeFile(file)
     throw error
   }
+  return (await verifyFile(file, text)) ?? { id: file.uri, version: null }
 }
 
 function removeFile(file: File): void {
@@ -97,13 +95,13 @@ function openDrive(directoryUri: string | null): CloudDrive {
     readFile: (fileId) => accessDirectory(() => new File(fileId).text()),
     writeFile: (fileName, text, fileId) =>
       accessDirectory(async (directory) => {
-        if (fileId !== undefined) {
-          const file = new File(fileId)
-          const driveFile = await overwriteFile(file, text)
-          if (driveFile) return driveFile
-          removeFile(file)
-        }
-        return createFile(directory, fileName, text)
+        if (fileId === undefined) return createFile(directory, fileName, text)
+        const file = new File(fileId)
+        const overwrittenFile = await overwriteFile(file, text)
+        if (overwrittenFile) return overwrittenFile
+        const replacementFile = await createFile(directory, fileName, text)
+        removeFile(file)
+        return replacementFile
       }),
     removeFile: (fileId) => accessDirectory(() => removeFile(new File(fileId))),
   }

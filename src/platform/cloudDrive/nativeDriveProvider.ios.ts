@@ -9,16 +9,8 @@ import { CloudDriveError, type CloudDrive, type DriveFile, type DriveProvider } 
 /** The app's directory in iCloud Drive, which the Files app shows. */
 const SCOPE = CloudStorageScope.Documents
 
-/** iCloud lists a file that is not downloaded as `.NAME.icloud`. */
+/** A file that is not downloaded is listed as `.NAME.icloud`, or as `NAME` without content. */
 const PLACEHOLDER_PATTERN = /^\.(.+)\.icloud$/
-
-function getPlaceholderName(fileName: string): string {
-  return `.${fileName}.icloud`
-}
-
-function hasErrorCode(error: unknown, code: CloudStorageErrorCode): boolean {
-  return error instanceof CloudStorageError && error.code === code
-}
 
 async function translateErrors<Result>(operation: () => Promise<Result>): Promise<Result> {
   try {
@@ -26,7 +18,8 @@ async function translateErrors<Result>(operation: () => Promise<Result>): Promis
   } catch (error) {
     if (error instanceof CloudDriveError) throw error
     // The container is missing if the user is signed out or turned iCloud Drive off for the app.
-    const isRefused = hasErrorCode(error, CloudStorageErrorCode.DIRECTORY_NOT_FOUND)
+    const isRefused =
+      error instanceof CloudStorageError && error.code === CloudStorageErrorCode.DIRECTORY_NOT_FOUND
     throw new CloudDriveError(isRefused ? 'refused' : 'unreachable', error)
   }
 }
@@ -52,12 +45,15 @@ async function listFiles(): Promise<DriveFile[]> {
 }
 
 async function readFile(fileName: string): Promise<string> {
-  const placeholderName = getPlaceholderName(fileName)
-  if (await CloudStorage.exists(placeholderName, SCOPE)) {
-    await CloudStorage.triggerSync(placeholderName, SCOPE)
-    throw new CloudDriveError('notDownloaded')
+  try {
+    return await CloudStorage.readFile(fileName, SCOPE)
+  } catch (error) {
+    const placeholderName = `.${fileName}.icloud`
+    const hasPlaceholder = await CloudStorage.exists(placeholderName, SCOPE)
+    // This rejects if the file does not exist in iCloud either.
+    await CloudStorage.triggerSync(hasPlaceholder ? placeholderName : fileName, SCOPE)
+    throw new CloudDriveError('notDownloaded', error)
   }
-  return CloudStorage.readFile(fileName, SCOPE)
 }
 
 async function writeFile(fileName: string, text: string): Promise<DriveFile> {
