@@ -1,1 +1,20 @@
-export const common = {} as const
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  done: 'Done',
+  name: 'Name',
+  rename: 'Rename',
+  retry: 'Retry',
+  save: 'Save',
+  undo: 'Undo',
+  nameRequired: 'Name required',
+  textTooLong: 'Use {{maxLength}} characters or fewer',
+  rowLimitReached: 'Row limit reached',
+  saveFailed: 'Couldn’t save your change. Try again.',
+  rowCount_one: '{{count, number}} row',
+  rowCount_other: '{{count, number}} rows',
+  moreRows: 'and {{count, number}} more',
+  progress: '{{checkedCount, number}} of {{totalCount, number}} checked',
+} as const

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { useTheme } from '@/design/ThemeProvider'
+import type { PaletteColor } from '@/domain/palette'
+import { cn } from '@/lib/cn'
+import { Text } from './Text'
+
+interface CategoryTagProps {
+  /** The category: a string, or text with a highlighted match. */
+  label: ReactNode
+  color: PaletteColor
+  className?: string
+}
+
+export function CategoryTag({ label, color, className }: CategoryTagProps): ReactNode {
+  const { text, tint } = useTheme().palette[color]
+  return (
+    <View
+      className={cn('max-w-full self-start rounded-[7px] px-2 py-[3px]', className)}
+      style={{ backgroundColor: tint }}
+    >
+      <Text numberOfLines={1} className="font-medium text-sm" style={{ color: text }}>
+        {label}
+      </Text>
+    </View>
+  )
+}

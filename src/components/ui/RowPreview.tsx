@@ -1,0 +1,94 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { PALETTE_COLORS, type PaletteColor } from '@/domain/palette'
+import type { RowContent } from '@/domain/row'
+import type { CategoryColors } from '@/domain/table'
+import { cn } from '@/lib/cn'
+import { Button, type ButtonProps } from './Button'
+import { Card } from './Card'
+import { CategoryTag } from './CategoryTag'
+import { Checkbox } from './Checkbox'
+import { getListCellClasses, type ListPosition } from './ListRow'
+import { Text } from './Text'
+
+const VISIBLE_ROW_COUNT = 4
+
+interface PreviewRowProps {
+  row: RowContent
+  color?: PaletteColor
+  categoryColor?: PaletteColor
+  position?: ListPosition
+}
+
+/** A read-only row of three columns. */
+export function PreviewRow({
+  row,
+  color,
+  categoryColor = 'slate',
+  position,
+}: PreviewRowProps): ReactNode {
+  return (
+    <View accessible className={cn('min-h-12 flex-row', getListCellClasses({ position }))}>
+      <View className="w-[50px] items-center justify-center">
+        <Checkbox isChecked={row.checked} color={color} />
+      </View>
+      <View className="w-[31%] justify-center border-x border-border px-2.5">
+        {row.category !== '' && <CategoryTag label={row.category} color={categoryColor} />}
+      </View>
+      <View className="flex-1 justify-center px-3 py-2">
+        <Text numberOfLines={2} className={cn(row.checked && 'text-muted-foreground line-through')}>
+          {row.item}
+        </Text>
+      </View>
+    </View>
+  )
+}
+
+interface RowPreviewProps {
+  rows: readonly RowContent[]
+  /** The color of the checkboxes. */
+  color?: PaletteColor
+  /** The colors that the destination table already gives its categories. */
+  categoryColors?: CategoryColors
+  action?: ButtonProps
+}
+
+/** Shows the first rows of `rows` and counts the rest. */
+export function RowPreview({
+  rows,
+  color,
+  categoryColors = [],
+  action,
+}: RowPreviewProps): ReactNode {
+  const { t } = useTranslation()
+  const visibleRows = rows.slice(0, VISIBLE_ROW_COUNT)
+  const remainingCount = rows.length - visibleRows.length
+  const categories = [...new Set(visibleRows.map((row) => row.category))]
+  const colorsByCategory = new Map(categoryColors)
+
+  return (
+    <Card>
+      {visibleRows.map((row, index) => (
+        <PreviewRow
+          key={index}
+          row={row}
+          color={color}
+          categoryColor={
+            colorsByCategory.get(row.category) ?? PALETTE_COLORS[categories.indexOf(row.category)]
+          }
+        />
+      ))}
+      {(remainingCount > 0 || action) && (
+        <View className="min-h-10 flex-row items-center justify-end border-t border-border px-3.5">
+          {remainingCount > 0 && (
+            <Text variant="caption" className="flex-1">
+              {t('common.moreRows', { count: remainingCount })}
+            </Text>
+          )}
+          {action && <Button variant="text" size="small" {...action} />}
+        </View>
+      )}
+    </Card>
+  )
+}

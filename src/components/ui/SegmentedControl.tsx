@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react'
+import { Pressable, View } from 'react-native'
+import { cn } from '@/lib/cn'
+import { Text } from './Text'
+
+interface SegmentedControlProps<Value extends string> {
+  /** The spoken label of the group. */
+  label: string
+  options: readonly { value: Value; label: string }[]
+  value: Value
+  onChange: (value: Value) => void
+}
+
+export function SegmentedControl<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactNode {
+  return (
+    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap rounded-xl bg-muted">
+      {options.map((option) => {
+        const isSelected = option.value === value
+        return (
+          <Pressable
+            key={option.value}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            className="min-h-11 min-w-[24%] grow p-[3px] active:opacity-60"
+          >
+            <View
+              className={cn(
+                'grow items-center justify-center rounded-[9px] p-1',
+                isSelected && 'bg-selected-segment',
+              )}
+            >
+              <Text
+                variant="label"
+                className={isSelected ? 'font-semibold' : 'text-muted-foreground'}
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Pressable>
+        )
+      })}
+    </View>
+  )
+}

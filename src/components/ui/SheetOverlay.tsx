@@ -1,0 +1,127 @@
+import X from 'lucide-react-native/icons/x'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native'
+import { GestureDetector } from 'react-native-gesture-handler'
+import Animated, {
+  Easing,
+  FadeIn,
+  FadeOut,
+  interpolate,
+  SlideInDown,
+  SlideOutDown,
+  useAnimatedStyle,
+} from 'react-native-reanimated'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { BottomInset } from './BottomInset'
+import { IconButton } from './IconButton'
+import { Text } from './Text'
+import { useSheetDrag } from './useSheetDrag'
+
+// Reanimated skips these animations when the system's Reduce Motion setting is on.
+const BACKDROP_ENTERING = FadeIn.duration(250)
+const BACKDROP_EXITING = FadeOut.duration(250)
+const PANEL_ENTERING = SlideInDown.duration(250).easing(Easing.bezier(0.1, 0.8, 0.2, 1))
+const PANEL_EXITING = SlideOutDown.duration(250)
+const BACKDROP_FADE_DISTANCE = 480
+
+export interface SheetOverlayProps {
+  title: string
+  onClose: () => void
+  /** Set to false for a FlashList, which then gets a fixed height and no margins. */
+  isScrollable?: boolean
+  /** The buttons that stay visible while the content scrolls. */
+  footer?: ReactNode
+  children: ReactNode
+}
+
+export function SheetOverlay({
+  title,
+  onClose,
+  isScrollable = true,
+  footer,
+  children,
+}: SheetOverlayProps): ReactNode {
+  const { t } = useTranslation()
+  const { top } = useSafeAreaInsets()
+  const closeSheet = (): void => onClose()
+  const { gesture, dragDistance } = useSheetDrag(closeSheet)
+  const panelStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragDistance.get() }] }))
+  const backdropStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(dragDistance.get(), [0, BACKDROP_FADE_DISTANCE], [1, 0], 'clamp'),
+  }))
+
+  return (
+    <>
+      <Animated.View
+        entering={BACKDROP_ENTERING}
+        exiting={BACKDROP_EXITING}
+        style={StyleSheet.absoluteFill}
+      >
+        <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
+          <View className="flex-1 bg-backdrop" />
+        </Animated.View>
+      </Animated.View>
+      <Animated.View
+        entering={PANEL_ENTERING}
+        exiting={PANEL_EXITING}
+        style={StyleSheet.absoluteFill}
+      >
+        <Animated.View
+          style={[
+            StyleSheet.absoluteFill,
+            { justifyContent: 'flex-end', paddingTop: top + 12 },
+            panelStyle,
+          ]}
+        >
+          <Pressable aria-hidden tabIndex={-1} onPress={closeSheet} className="absolute inset-0" />
+          <View
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            onAccessibilityEscape={closeSheet}
+            className="w-full max-w-[520px] shrink self-center rounded-t-3xl bg-card"
+          >
+            <GestureDetector gesture={gesture}>
+              <View collapsable={false} className="gap-2 py-2">
+                <View className="h-1 w-10 self-center rounded-full bg-border" />
+                <View className="flex-row items-center gap-2 pl-5 pr-2.5">
+                  <Text
+                    role="heading"
+                    variant="sheetTitle"
+                    numberOfLines={2}
+                    maxFontSizeMultiplier={1.5}
+                    className="flex-1"
+                  >
+                    {title}
+                  </Text>
+                  <IconButton
+                    icon={X}
+                    variant="filled"
+                    tone="muted"
+                    label={t('common.close')}
+                    onPress={closeSheet}
+                  />
+                </View>
+              </View>
+            </GestureDetector>
+            {isScrollable ? (
+              <ScrollView
+                alwaysBounceVertical={false}
+                keyboardShouldPersistTaps="handled"
+                className="grow-0"
+                contentContainerClassName="gap-3 px-4 pb-3"
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              <View className="h-[440px] shrink">{children}</View>
+            )}
+            {footer && <View className="gap-2 px-4 pb-3">{footer}</View>}
+            <BottomInset />
+          </View>
+        </Animated.View>
+      </Animated.View>
+    </>
+  )
+}

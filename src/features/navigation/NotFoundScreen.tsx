@@ -1,0 +1,21 @@
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Button } from '@/components/ui/Button'
+import { EmptyState } from '@/components/ui/EmptyState'
+import { Screen } from '@/components/ui/Screen'
+
+export function NotFoundScreen(): ReactNode {
+  const { t } = useTranslation()
+  return (
+    <Screen>
+      <EmptyState
+        illustration="search"
+        title={t('app.notFound.title')}
+        message={t('app.notFound.message')}
+      >
+        <Button label={t('app.notFound.action')} onPress={() => router.dismissTo('/')} />
+      </EmptyState>
+    </Screen>
+  )
+}
