@@ -1,12 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { Billing, BillingResult, PurchaseStatus } from '@/platform/billing/Billing'
 
-export type BillingRequest = 'purchase' | 'restore'
+type BillingRequest = 'purchase' | 'restore'
 
 /** A key under `purchase.notices` in the translations. */
-export type PurchaseNotice = `${BillingRequest}.${BillingResult | 'failed'}` | 'saveFailed'
+type PurchaseNotice = `${BillingRequest}.${BillingResult | 'failed'}` | 'saveFailed'
 
-type Price = { state: 'loading' | 'unavailable' } | { state: 'loaded'; text: string }
+type Price = { state: 'loading' } | { state: 'unavailable' } | { state: 'loaded'; text: string }
 
 export interface PurchaseState {
   status: PurchaseStatus

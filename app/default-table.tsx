@@ -1,0 +1,1 @@
+export { DefaultTableScreen as default } from '@/features/settings/DefaultTableScreen'
