@@ -49,8 +49,7 @@ const androidWidget = {
   updatePeriodMillis: 30 * 60 * 1000,
 }
 
-const iconFont =
-  './node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialCommunityIcons.ttf'
+const iconFont = './assets/fonts/TableIcons.ttf'
 
 /**
  * Adds the iOS widget extension and the Android widget provider.

@@ -1,1 +1,22 @@
-export const widgets = {} as const
+export const widgets = {
+  content: {
+    notChosenTitle: 'Choose a table',
+    notChosenHelp: 'Edit the widget to pick one',
+    removedTitle: 'Table removed',
+    removedHelp: 'Edit the widget to pick another',
+    noRowsTitle: 'No rows yet',
+    noRowsHelp: 'Tap to add some',
+    allDone: 'All done',
+    checked: 'checked',
+    unchecked: 'not checked',
+  },
+  publishFailed: 'Your widgets could not be updated.',
+  headerLabel: 'Open {{name}}, {{checkedCount}} of {{totalCount}} checked',
+  configuration: {
+    help: 'The widget shows its rows, and you can check them from the Home Screen.',
+    emptyTitle: 'No tables yet',
+    emptyHelp: 'Create a table in Retick, then add the widget again.',
+    openApp: 'Open Retick',
+    saveFailed: 'The widget could not be set up. Try again.',
+  },
+} as const

@@ -1,0 +1,3 @@
+import type { WidgetHost } from './WidgetHost'
+
+export function createWidgetHost(): WidgetHost
