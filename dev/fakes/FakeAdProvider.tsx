@@ -4,6 +4,8 @@ import { HouseBanner } from '@/platform/ads/HouseBanner'
 
 export const AD_OUTCOMES = ['loaded', 'failed', 'empty'] as const
 
+type AdOutcome = (typeof AD_OUTCOMES)[number]
+
 /** Has a banner's size and reports a load error, as an ad network's view does when offline. */
 function FailingBanner({ onLoadError }: { onLoadError: () => void }): ReactNode {
   useEffect(onLoadError, [onLoadError])
@@ -11,8 +13,12 @@ function FailingBanner({ onLoadError }: { onLoadError: () => void }): ReactNode 
 }
 
 export class FakeAdProvider implements AdProvider {
+  outcome: AdOutcome = 'loaded'
+
   /** Applies to the next banner, which the Tables screen requests when it gains focus. */
-  outcome: (typeof AD_OUTCOMES)[number] = 'loaded'
+  setOutcome(outcome: AdOutcome): void {
+    this.outcome = outcome
+  }
 
   renderBanner(onLoadError: () => void): ReactElement | null {
     if (this.outcome === 'empty') return null

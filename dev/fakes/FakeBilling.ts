@@ -46,6 +46,10 @@ export class FakeBilling implements Billing {
     this.listeners.forEach((listener) => listener())
   }
 
+  setPurchaseOutcome(outcome: PurchaseOutcome): void {
+    this.purchaseOutcome = outcome
+  }
+
   /** Requests made while 'suspended' settle when `connection` next changes. */
   setConnection(connection: StoreConnection): void {
     this.connection = connection

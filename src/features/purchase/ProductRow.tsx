@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button'
 import { Icon } from '@/components/ui/Icon'
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow'
 import { Spinner } from '@/components/ui/Spinner'
-import { AppIcon } from '@/features/settings/AppIcon'
+import { AppIcon } from '@/components/ui/AppIcon'
 import { usePurchase } from './PurchaseProvider'
 
 /** The "Remove ads" row, in each state of the purchase. */

@@ -11,7 +11,7 @@ function createTestStore({ initialAdFree = false } = {}) {
 
 async function createPendingStore() {
   const store = createTestStore()
-  store.billing.purchaseOutcome = 'pending'
+  store.billing.setPurchaseOutcome('pending')
   await store.getState().sendRequest('purchase')
   store.showNotice.mockClear()
   return store
@@ -25,7 +25,7 @@ describe('a purchase', () => {
     ['failed', 'notOwned', 'purchase.failed'],
   ] as const)('that ends %s gives status %s and notice %s', async (outcome, status, notice) => {
     const { billing, getState, showNotice } = createTestStore()
-    billing.purchaseOutcome = outcome
+    billing.setPurchaseOutcome(outcome)
 
     await getState().sendRequest('purchase')
 
@@ -40,7 +40,7 @@ describe('a purchase', () => {
     ['failed', []],
   ] as const)('that ends %s makes the adFree writes %j', async (outcome, expectedWrites) => {
     const { billing, getState, saveAdFree } = createTestStore()
-    billing.purchaseOutcome = outcome
+    billing.setPurchaseOutcome(outcome)
 
     await getState().sendRequest('purchase')
 

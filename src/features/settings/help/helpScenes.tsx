@@ -10,7 +10,7 @@ import { ProgressRing } from '@/components/ui/ProgressRing'
 import { TableGlyph } from '@/components/ui/TableIcon'
 import { Text } from '@/components/ui/Text'
 import { useTheme } from '@/design/ThemeProvider'
-import { AppIcon } from '../AppIcon'
+import { AppIcon } from '@/components/ui/AppIcon'
 
 /** A scene has a fixed size, so its text ignores the system's font scale. */
 function SceneText(props: ComponentProps<typeof Text>): ReactNode {
