@@ -66,7 +66,7 @@ export const TABLE_ICONS = [
   { name: 'music', codePoint: 0xf075a, sfSymbol: 'music.note' },
 ] as const
 
-type TableIconDefinition = (typeof TABLE_ICONS)[number]
+export type TableIconDefinition = (typeof TABLE_ICONS)[number]
 
 /** Returns the first icon for an unknown `name`, which an imported or synced file can contain. */
 export function getTableIcon(name: string): TableIconDefinition {

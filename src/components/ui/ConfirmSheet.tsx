@@ -6,6 +6,7 @@ import { Text } from './Text'
 interface ConfirmSheetProps extends Pick<SheetProps, 'isOpen' | 'title' | 'onClose'> {
   message?: string
   confirmLabel: string
+  cancelLabel?: string
   onConfirm: () => void
   isDestructive?: boolean
   isLoading?: boolean
@@ -15,6 +16,7 @@ interface ConfirmSheetProps extends Pick<SheetProps, 'isOpen' | 'title' | 'onClo
 export function ConfirmSheet({
   message,
   confirmLabel,
+  cancelLabel,
   onConfirm,
   isDestructive,
   isLoading,
@@ -28,6 +30,7 @@ export function ConfirmSheet({
       footer={
         <SheetActions
           action={{ label: confirmLabel, onPress: onConfirm, variant, isLoading }}
+          cancelLabel={cancelLabel}
           onCancel={sheetProps.onClose}
         />
       }

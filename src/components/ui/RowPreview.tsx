@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { PALETTE_COLORS, type PaletteColor } from '@/domain/palette'
+import { assignCategoryColors } from '@/domain/categoryColors'
+import type { PaletteColor } from '@/domain/palette'
 import type { RowContent } from '@/domain/row'
 import type { CategoryColors } from '@/domain/table'
+import { normalizeCellText } from '@/domain/text'
 import { cn } from '@/lib/cn'
 import { Button, type ButtonProps } from './Button'
 import { Card } from './Card'
@@ -62,10 +64,19 @@ export function RowPreview({
   action,
 }: RowPreviewProps): ReactNode {
   const { t } = useTranslation()
-  const visibleRows = rows.slice(0, VISIBLE_ROW_COUNT)
+  const visibleRows = rows
+    .slice(0, VISIBLE_ROW_COUNT)
+    .map((row) => ({
+      checked: row.checked,
+      category: normalizeCellText('category', row.category),
+      item: normalizeCellText('item', row.item),
+    }))
   const remainingCount = rows.length - visibleRows.length
-  const categories = [...new Set(visibleRows.map((row) => row.category))]
-  const colorsByCategory = new Map(categoryColors)
+  const categories = [
+    ...categoryColors.map(([category]) => category),
+    ...visibleRows.map((row) => row.category),
+  ]
+  const colorsByCategory = assignCategoryColors(categories, categoryColors)
 
   return (
     <Card>
@@ -74,9 +85,7 @@ export function RowPreview({
           key={index}
           row={row}
           color={color}
-          categoryColor={
-            colorsByCategory.get(row.category) ?? PALETTE_COLORS[categories.indexOf(row.category)]
-          }
+          categoryColor={colorsByCategory.get(row.category)}
         />
       ))}
       {(remainingCount > 0 || action) && (

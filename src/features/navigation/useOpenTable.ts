@@ -15,7 +15,9 @@ export function useOpenTable(): (tableId: string, options?: OpenTableOptions) =>
   return useCallback(
     (tableId, { replace = false, ...params } = {}) => {
       const href = { pathname: '/table/[tableId]', params: { tableId, ...params } }
-      if (router.canDismiss() && (replace || isWideLayout)) router.replace(href)
+      // Beside the sidebar, the table replaces the open one and closes the screens above it.
+      if (isWideLayout && router.canDismiss()) router.dismissTo(href)
+      else if (replace) router.replace(href)
       else router.navigate(href)
     },
     [isWideLayout],

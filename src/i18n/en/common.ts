@@ -17,4 +17,10 @@ export const common = {
   rowCount_other: '{{count, number}} rows',
   moreRows: 'and {{count, number}} more',
   progress: '{{checkedCount, number}} of {{totalCount, number}} checked',
+  discard: {
+    title: 'Discard changes?',
+    message: 'What you entered here hasn’t been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
 } as const

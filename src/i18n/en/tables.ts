@@ -6,7 +6,11 @@ export const tables = {
   newTable: 'New table',
   blankTable: 'Blank table',
   fromTemplate: 'From template',
+  copyName: '{{name}} copy',
+  duplicated: 'Created “{{name}}”',
+  deleted: 'Deleted “{{name}}”',
   empty: {
+    sidebar: 'Your tables will be listed here.',
     title: 'No tables yet',
     message: 'Make a list once and use it every day. Checks can clear on a schedule.',
   },
