@@ -16,7 +16,6 @@ export const widgets = {
     help: 'The widget shows its rows, and you can check them from the Home Screen.',
     emptyTitle: 'No tables yet',
     emptyHelp: 'Create a table in Retick, then add the widget again.',
-    openApp: 'Open Retick',
     saveFailed: 'The widget could not be set up. Try again.',
   },
 } as const

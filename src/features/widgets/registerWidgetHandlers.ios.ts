@@ -1,0 +1,3 @@
+export function registerWidgetHandlers(): void {
+  // The widget extension handles taps and configuration without starting the app.
+}
