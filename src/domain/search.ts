@@ -1,3 +1,5 @@
+import deburr from 'es-toolkit/compat/deburr'
+
 /** Indexes for `text.slice`. */
 export interface MatchRange {
   startIndex: number
@@ -10,14 +12,6 @@ const IGNORED_CHARACTERS =
   /[\u0591-\u05bd\u05bf\u05c1\u05c2\u064b-\u065f\u0670\ufe00-\ufe0f]|[\u00ad\u0640\u200b-\u200f]/g
 /** A run of spaces, or one code point with the marks and Hangul jamo that combine with it. */
 const CHARACTER_CLUSTERS = /\s+|.[\p{M}\u1160-\u11ff\uff9e\uff9f]*/gu
-
-const BASE_LETTERS = new Map(
-  Object.entries({ ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ð: 'd', þ: 'th', ı: 'i' }),
-)
-
-function deburr(text: string): string {
-  return text.replace(/[\u0300-\u036f]|[ßæœøłđðþı]/g, (letter) => BASE_LETTERS.get(letter) ?? '')
-}
 
 function foldUnicodeText(text: string): string {
   // Decomposing exposes the accents of every script. Composing again reattaches the marks that
