@@ -11,6 +11,7 @@ module.exports = {
   scheme: 'retick',
   version: '1.0.0',
   platforms: ['ios', 'android'],
+  icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   primaryColor: tokens.light.primary,
   ios: {
@@ -24,6 +25,11 @@ module.exports = {
   android: {
     package: APP_ID,
     versionCode: 1,
+    adaptiveIcon: {
+      backgroundImage: './assets/adaptive-icon-background.png',
+      foregroundImage: './assets/adaptive-icon-foreground.png',
+      monochromeImage: './assets/adaptive-icon-foreground.png',
+    },
     // Expo's template, expo-file-system and NetInfo declare these for features that the app omits.
     blockedPermissions: [
       'android.permission.ACCESS_WIFI_STATE',
@@ -35,10 +41,21 @@ module.exports = {
   experiments: { inlineModules: { watchedDirectories: ['app-intents'] } },
   plugins: [
     ['expo-router', { sitemap: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 160,
+        backgroundColor: tokens.light.background,
+        dark: { backgroundColor: tokens.dark.background },
+      },
+    ],
     'expo-sqlite',
     'expo-localization',
     'expo-background-task',
     'react-native-cloud-storage',
+    // In the opposite order, these two plugins write the App Group entitlement twice.
+    ['./plugins/withWidgets', { appGroup: APP_GROUP_ID }],
     [
       'expo-share-intent',
       {

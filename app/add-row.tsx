@@ -1,0 +1,1 @@
+export { AddRowScreen as default } from '@/features/voice/AddRowScreen'

@@ -1,0 +1,11 @@
+import { findTablesByName } from '@/domain/findTablesByName'
+import type { VoiceTable } from '@/platform/voice/VoiceAssistant'
+
+/** Returns the tables that a request can mean. A blank `spokenName` means the default table. */
+export function findRequestedTables<Table extends VoiceTable>(
+  tables: readonly Table[],
+  spokenName: string,
+): Table[] {
+  if (spokenName.trim() === '') return tables.filter((table) => table.isDefault)
+  return findTablesByName(tables, spokenName)
+}
