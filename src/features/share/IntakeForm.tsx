@@ -5,6 +5,7 @@ import { FormScreen } from '@/components/ui/FormScreen'
 import { NameSheet } from '@/components/ui/NameSheet'
 import { Notice } from '@/components/ui/Notice'
 import { SectionLabel } from '@/components/ui/Section'
+import { useDiscardGuard } from '@/components/ui/useDiscardGuard'
 import { MAX_ROW_COUNT } from '@/domain/limits'
 import type { RowContent } from '@/domain/row'
 import { TablePicker } from '@/features/settings/TablePicker'
@@ -41,9 +42,13 @@ export function IntakeForm({
   const [tableId, setTableId] = useState(initialTable?.id ?? null)
   const [newTableName, setNewTableName] = useState(initialTableName)
   const [isNameSheetOpen, setIsNameSheetOpen] = useState(false)
-  const { submitRows, isSubmitting } = useSubmitRows(content.rows)
+  const { discardSheet, disableGuard, isLeaving } = useDiscardGuard(
+    content.text !== initialContent.text,
+  )
+  const { submitRows, isSubmitting } = useSubmitRows(content.rows, disableGuard)
   const table = tables.find(({ id }) => id === tableId)
   const hasTables = tables.length > 0
+  const openNameSheet = (): void => setIsNameSheetOpen(true)
 
   function submitToNewTable(name: string): void {
     setNewTableName(name)
@@ -75,8 +80,8 @@ export function IntakeForm({
       rowCount={content.rows.length}
       table={table}
       hasTables={hasTables}
-      isLoading={isSubmitting}
-      onPress={() => (table ? submitRows(table) : setIsNameSheetOpen(true))}
+      isLoading={isSubmitting || isLeaving}
+      onPress={() => (table ? submitRows(table) : openNameSheet())}
     />
   )
 
@@ -88,7 +93,7 @@ export function IntakeForm({
         selectedTableId={tableId}
         defaultTableId={tables.find(({ isDefault }) => isDefault)?.id}
         onSelect={setTableId}
-        onCreateTable={() => setIsNameSheetOpen(true)}
+        onCreateTable={content.rows.length > 0 ? openNameSheet : undefined}
       />
       <NameSheet
         isOpen={isNameSheetOpen}
@@ -98,6 +103,7 @@ export function IntakeForm({
         onSubmit={submitToNewTable}
         onClose={() => setIsNameSheetOpen(false)}
       />
+      {discardSheet}
     </FormScreen>
   )
 }

@@ -1,4 +1,3 @@
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { showSnackbar } from '@/components/ui/snackbarStore'
 import type { RowContent } from '@/domain/row'
@@ -10,16 +9,14 @@ import { addSharedRows, type Destination } from './shareCommands'
 interface RowSubmitter {
   /** Adds the rows, confirms, and opens the table at the first of them. */
   submitRows: (destination: Destination) => void
-  /** Stays true after a success, so that a tap on the closing screen adds nothing. */
   isSubmitting: boolean
 }
 
-export function useSubmitRows(rows: readonly RowContent[]): RowSubmitter {
+export function useSubmitRows(rows: readonly RowContent[], onSaved: () => void): RowSubmitter {
   const { t } = useTranslation()
   const services = useServices()
   const openTable = useOpenTable()
   const { runTask, isRunning } = useCommand()
-  const [isSubmitted, setIsSubmitted] = useState(false)
 
   function submitRows(destination: Destination): void {
     runTask(async () => {
@@ -28,7 +25,7 @@ export function useSubmitRows(rows: readonly RowContent[]): RowSubmitter {
         destination,
         rows,
       )
-      setIsSubmitted(true)
+      onSaved()
       showSnackbar({
         message:
           rejectedCount > 0
@@ -39,5 +36,5 @@ export function useSubmitRows(rows: readonly RowContent[]): RowSubmitter {
     })
   }
 
-  return { submitRows, isSubmitting: isRunning || isSubmitted }
+  return { submitRows, isSubmitting: isRunning }
 }

@@ -6,10 +6,12 @@ import { runCommand, type CommandContext, type CommandScope } from '@/features/a
 import { insertRows } from '@/features/grid/insertRows'
 import { listInputTables } from '@/features/share/listInputTables'
 import { insertTable } from '@/features/tables/tableCommands'
+import { mergeWidgetTaps } from '@/features/widgets/mergeWidgetTaps'
+import type { WidgetContext } from '@/features/widgets/widgetContext'
 import type { VoiceAssistant, VoiceRequest } from '@/platform/voice/VoiceAssistant'
 import { parseSpokenText } from './parseSpokenText'
 
-type VoiceContext = CommandContext & { voiceAssistant: VoiceAssistant }
+type VoiceContext = WidgetContext & { voiceAssistant: VoiceAssistant }
 
 /**
  * The assistant has replied "Added", so the row is stored even if its table has since been deleted
@@ -43,8 +45,12 @@ function storeVoiceRequest(context: CommandContext, request: VoiceRequest): Prom
  * requests whose rows went to a different table.
  */
 export async function storePendingVoiceRequests(context: VoiceContext): Promise<VoiceRequest[]> {
+  const requests = await context.voiceAssistant.getPendingRequests()
+  // Adding a row records a due reset, whose History entry must include the widgets' checks.
+  if (requests.length > 0) await mergeWidgetTaps(context)
+
   const redirectedRequests: VoiceRequest[] = []
-  for (const request of await context.voiceAssistant.getPendingRequests()) {
+  for (const request of requests) {
     const tableId = await storeVoiceRequest(context, request)
     await context.voiceAssistant.removeRequest(request.id)
     if (tableId !== null && tableId !== request.tableId) redirectedRequests.push(request)
