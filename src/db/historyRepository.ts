@@ -40,11 +40,23 @@ export async function insertHistoryEntry(
   transaction.publishChange({ type: 'history' })
 }
 
-/** Returns all entries, newest first. */
+/**
+ * Returns all entries, newest first. A deletion also counts as restored when its record is live
+ * again through another entry or another device.
+ */
 export function listHistoryEntries(database: Queryable): Promise<HistoryEntry[]> {
   return database.queryAll(
-    `SELECT id, kind, tableId, rowCount, rowText, localTime, createdAt, restoredAt
-     FROM historyEntries ORDER BY sequence DESC`,
+    `SELECT id, kind, tableId, rowCount, rowText, localTime, createdAt,
+       coalesce(restoredAt, CASE kind
+         WHEN 'deleteTable' THEN
+           (SELECT deletedAtTimestamp FROM checklistTables
+            WHERE id = entry.tableId AND deletedAt IS NULL)
+         WHEN 'deleteRow' THEN
+           (SELECT deletedAtTimestamp FROM checklistRows
+            WHERE tableId = entry.tableId AND id = json_extract(entry.snapshot, '$.rows[0].id')
+              AND deletedAt IS NULL)
+       END) AS restoredAt
+     FROM historyEntries AS entry ORDER BY sequence DESC`,
   )
 }
 
@@ -68,5 +80,41 @@ export async function markEntryRestored(
     restoredAt,
     entryId,
   ])
+  transaction.publishChange({ type: 'history' })
+}
+
+export interface UnannouncedReset {
+  entryId: string
+  tableId: string
+  tableName: string
+}
+
+/** Returns the unrestored resets of live tables that no snackbar has shown. */
+export function listUnannouncedResets(database: Queryable): Promise<UnannouncedReset[]> {
+  return database.queryAll(
+    `SELECT historyEntries.id AS entryId, tableId, name AS tableName
+     FROM historyEntries JOIN checklistTables ON checklistTables.id = tableId
+     WHERE kind = 'reset' AND isAnnounced = 0 AND restoredAt IS NULL AND deletedAt IS NULL`,
+  )
+}
+
+export function markResetsAnnounced(transaction: Transaction): Promise<void> {
+  return transaction.execute(
+    "UPDATE historyEntries SET isAnnounced = 1 WHERE kind = 'reset' AND isAnnounced = 0",
+  )
+}
+
+/** Removes the table's deletions made before `threshold`, or all its entries if it expired too. */
+export async function removeExpiredEntries(
+  transaction: Transaction,
+  tableId: string,
+  threshold: Timestamp,
+): Promise<void> {
+  await transaction.execute(
+    `DELETE FROM historyEntries WHERE tableId = ? AND (
+       (kind IN ('deleteRow', 'deleteTable') AND createdAt < ?)
+       OR tableId IN (SELECT id FROM checklistTables WHERE deletedAt < ?))`,
+    [tableId, threshold, threshold],
+  )
   transaction.publishChange({ type: 'history' })
 }

@@ -10,6 +10,8 @@ import type { Progress, StoredSchedule, TableRecord } from './table'
 /** The widest difference between two time zones. */
 const MAX_ZONE_DIFFERENCE_MINUTES = 26 * 60
 
+export type ScheduledTable = Pick<TableRecord, 'schedule' | 'lastResetSlot'>
+
 export interface ResetState {
   /** The device's local time, held at the last recorded slot so that no slot fires twice. */
   localNow: LocalTime
@@ -38,7 +40,7 @@ export function readStoredLocalTime(
 }
 
 export function getResetState(
-  { schedule, lastResetSlot }: Pick<TableRecord, 'schedule' | 'lastResetSlot'>,
+  { schedule, lastResetSlot }: ScheduledTable,
   deviceLocalTime: LocalTime,
 ): ResetState {
   const maxValidLocalTime = addLocalMinutes(deviceLocalTime, MAX_ZONE_DIFFERENCE_MINUTES)

@@ -1,32 +1,39 @@
-import { readTableDocument, saveTableDocument } from '@/db/documentRepository'
 import { findUnrestoredSnapshot, markEntryRestored } from '@/db/historyRepository'
 import { saveTable } from '@/db/tableRepository'
-import { mergeDocuments } from '@/domain/merge'
-import { updateRowRecord } from '@/domain/row'
-import { updateTableRecord, type TableDocument, type TableRecord } from '@/domain/table'
+import type { HistorySnapshot } from '@/domain/history'
+import { isLive } from '@/domain/row'
+import { updateTableRecord } from '@/domain/table'
 import { runCommand, type CommandContext, type CommandScope } from '@/features/app/commandContext'
-import { writeChecks } from '@/features/grid/writeRows'
-import { loadTableForWrite } from '@/features/tables/loadTableForWrite'
+import { writeChecks, writeRows } from '@/features/grid/writeRows'
+import { loadTableForWrite, type WritableTable } from '@/features/tables/loadTableForWrite'
+import { mergeIntoDatabase } from '@/features/tables/mergeIntoDatabase'
 
-/** The snapshot merges with its original timestamps, so it never overwrites a later edit. */
-async function restoreDeletion(
-  { transaction, now }: CommandScope,
-  table: TableRecord,
-  snapshot: TableDocument,
-  rowIds: string[],
+async function undeleteTable(scope: CommandScope, tableId: string): Promise<WritableTable> {
+  const target = await loadTableForWrite(scope, tableId)
+  if (isLive(target.table)) return target
+  const liveTable = updateTableRecord(target.table, { deletedAt: null }, scope.now.timestamp)
+  await saveTable(scope.transaction, liveTable)
+  // Loading it again records a reset that became due while the table was deleted.
+  return loadTableForWrite(scope, tableId)
+}
+
+/** Every kind of snapshot also restores its table, so that the result is visible. */
+async function restoreSnapshot(
+  scope: CommandScope,
+  tableId: string,
+  snapshot: HistorySnapshot,
 ): Promise<void> {
-  const stored = await readTableDocument(transaction, table)
-  const merged = mergeDocuments(stored, snapshot)
-  await saveTableDocument(
-    transaction,
-    { localState: table, rows: stored.rows },
-    {
-      table: updateTableRecord(merged.table, { deletedAt: null }, now.timestamp),
-      rows: merged.rows.map((row) =>
-        rowIds.includes(row.id) ? updateRowRecord(row, { deletedAt: null }, now.timestamp) : row,
-      ),
-    },
-  )
+  if ('rowIds' in snapshot) {
+    await writeChecks(scope, await undeleteTable(scope, tableId), snapshot.rowIds, true)
+    return
+  }
+  // The snapshot merges with its original timestamps, so it never overwrites a later edit.
+  await mergeIntoDatabase(scope, snapshot)
+  const { table } = await undeleteTable(scope, tableId)
+  if (snapshot.kind === 'deleteRow') {
+    const rowIds = snapshot.rows.map((row) => row.id)
+    await writeRows(scope, table, rowIds, () => ({ deletedAt: null }))
+  }
 }
 
 /** Restores each entry that still exists and is not yet restored. */
@@ -38,26 +45,13 @@ export function restoreHistoryEntries(
     for (const entryId of entryIds) {
       const entry = await findUnrestoredSnapshot(scope.transaction, entryId)
       if (!entry) continue
-      const { snapshot } = entry
-      const target = await loadTableForWrite(scope, entry.tableId)
-      if ('rowIds' in snapshot) {
-        await writeChecks(scope, target, snapshot.rowIds, true)
-      } else {
-        const rowIds = snapshot.kind === 'deleteRow' ? snapshot.rows.map((row) => row.id) : []
-        await restoreDeletion(scope, target.table, snapshot, rowIds)
-      }
+      await restoreSnapshot(scope, entry.tableId, entry.snapshot)
       await markEntryRestored(scope.transaction, entryId, scope.now.timestamp)
     }
   })
 }
 
 /** Restores a deleted table that has no History entry on this device. */
-export function restoreTable(context: CommandContext, tableId: string): Promise<void> {
-  return runCommand(context, async (scope) => {
-    const { table } = await loadTableForWrite(scope, tableId)
-    await saveTable(
-      scope.transaction,
-      updateTableRecord(table, { deletedAt: null }, scope.now.timestamp),
-    )
-  })
+export async function restoreTable(context: CommandContext, tableId: string): Promise<void> {
+  await runCommand(context, (scope) => undeleteTable(scope, tableId))
 }
