@@ -9,17 +9,22 @@ interface CategoryTagProps {
   /** The category: a string, or text with a highlighted match. */
   label: ReactNode
   color: PaletteColor
+  isMultiline?: boolean
   className?: string
 }
 
-export function CategoryTag({ label, color, className }: CategoryTagProps): ReactNode {
+export function CategoryTag({ label, color, isMultiline, className }: CategoryTagProps): ReactNode {
   const { text, tint } = useTheme().palette[color]
   return (
     <View
       className={cn('max-w-full self-start rounded-[7px] px-2 py-[3px]', className)}
       style={{ backgroundColor: tint }}
     >
-      <Text numberOfLines={1} className="font-medium text-sm" style={{ color: text }}>
+      <Text
+        numberOfLines={isMultiline ? undefined : 1}
+        className="font-medium text-sm"
+        style={{ color: text }}
+      >
         {label}
       </Text>
     </View>

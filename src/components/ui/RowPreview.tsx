@@ -64,13 +64,11 @@ export function RowPreview({
   action,
 }: RowPreviewProps): ReactNode {
   const { t } = useTranslation()
-  const visibleRows = rows
-    .slice(0, VISIBLE_ROW_COUNT)
-    .map((row) => ({
-      checked: row.checked,
-      category: normalizeCellText('category', row.category),
-      item: normalizeCellText('item', row.item),
-    }))
+  const visibleRows = rows.slice(0, VISIBLE_ROW_COUNT).map((row) => ({
+    checked: row.checked,
+    category: normalizeCellText('category', row.category),
+    item: normalizeCellText('item', row.item),
+  }))
   const remainingCount = rows.length - visibleRows.length
   const categories = [
     ...categoryColors.map(([category]) => category),

@@ -6,6 +6,8 @@ export const tables = {
   newTable: 'New table',
   blankTable: 'Blank table',
   fromTemplate: 'From template',
+  resetsOn: 'auto reset {{schedule}}',
+  open: 'Open',
   copyName: '{{name}} copy',
   duplicated: 'Created “{{name}}”',
   deleted: 'Deleted “{{name}}”',

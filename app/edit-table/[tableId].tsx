@@ -1,0 +1,1 @@
+export { EditTableScreen as default } from '@/features/tables/EditTableScreen'

@@ -1,0 +1,122 @@
+import '@/i18n'
+import { act, fireEvent, render, screen } from '@testing-library/react-native'
+import { AccessibilityInfo } from 'react-native'
+import { Button } from './Button'
+import { NameSheet } from './NameSheet'
+import { OverlayProvider } from './OverlayProvider'
+import { Sheet } from './Sheet'
+import { showSnackbar } from './snackbarStore'
+import { Text } from './Text'
+
+function ScreenWithSheet({ isOpen = true, onClose = jest.fn() }) {
+  return (
+    <OverlayProvider>
+      <Button label="Add row" onPress={jest.fn()} />
+      <Sheet isOpen={isOpen} title="Export" onClose={onClose}>
+        <Text>CSV</Text>
+      </Sheet>
+    </OverlayProvider>
+  )
+}
+
+describe('sheet', () => {
+  test('hides the screen behind it from screen readers', async () => {
+    await render(<ScreenWithSheet />)
+
+    expect(screen.getByRole('heading', { name: 'Export' })).toBeOnTheScreen()
+    expect(screen.queryByRole('button', { name: 'Add row' })).toBeNull()
+  })
+
+  test('exposes the screen again after closing', async () => {
+    await render(<ScreenWithSheet />)
+
+    await screen.rerender(<ScreenWithSheet isOpen={false} />)
+
+    expect(screen.getByRole('button', { name: 'Add row' })).toBeOnTheScreen()
+  })
+
+  test.each(['press', 'accessibilityEscape'])('closes on the %s event', async (eventName) => {
+    const onClose = jest.fn()
+    await render(<ScreenWithSheet onClose={onClose} />)
+
+    await fireEvent(screen.getByRole('button', { name: 'Close' }), eventName)
+
+    expect(onClose).toHaveBeenCalledTimes(1)
+  })
+})
+
+describe('name sheet', () => {
+  async function submitName(name: string) {
+    const onSubmit = jest.fn()
+    await render(
+      <NameSheet
+        isOpen
+        title="Rename"
+        initialName="Gym bag"
+        onSubmit={onSubmit}
+        onClose={jest.fn()}
+      />,
+      { wrapper: OverlayProvider },
+    )
+    await fireEvent.changeText(screen.getByLabelText('Name'), name)
+    await fireEvent.press(screen.getByRole('button', { name: 'Save' }))
+    return onSubmit
+  }
+
+  test('submits the trimmed name', async () => {
+    const onSubmit = await submitName(' Pool bag ')
+
+    expect(onSubmit.mock.calls).toEqual([['Pool bag']])
+  })
+
+  test('rejects a blank name', async () => {
+    const onSubmit = await submitName(' ')
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Name required')
+    expect(onSubmit).not.toHaveBeenCalled()
+  })
+})
+
+describe('snackbar', () => {
+  beforeEach(async () => {
+    jest.useFakeTimers()
+    await render(<ScreenWithSheet isOpen={false} />)
+  })
+  afterEach(() => jest.useRealTimers())
+
+  test.each([
+    [7999, 1],
+    [8000, 0],
+  ])('after %i ms, %i is visible', async (elapsedMs, expectedCount) => {
+    await act(() => showSnackbar({ message: 'Copied' }))
+
+    await act(() => jest.advanceTimersByTime(elapsedMs))
+
+    expect(screen.queryAllByText('Copied')).toHaveLength(expectedCount)
+  })
+
+  test('restarts its timeout for a repeated message', async () => {
+    await act(() => showSnackbar({ message: 'Copied' }))
+    await act(() => jest.advanceTimersByTime(7000))
+
+    await act(() => showSnackbar({ message: 'Copied' }))
+    await act(() => jest.advanceTimersByTime(7000))
+
+    expect(screen.getByText('Copied')).toBeOnTheScreen()
+  })
+
+  test('is announced', async () => {
+    await act(() => showSnackbar({ message: 'Deleted “Milk”' }))
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Deleted “Milk”')
+  })
+
+  test('is replaced by a message that its action shows', async () => {
+    const action = { label: 'Undo', onPress: () => showSnackbar({ message: 'Restored' }) }
+    await act(() => showSnackbar({ message: 'Deleted', action }))
+
+    await fireEvent.press(screen.getByRole('button', { name: 'Undo' }))
+
+    expect(screen.getByRole('status')).toHaveTextContent('Restored')
+  })
+})

@@ -1,0 +1,56 @@
+import { FlashList } from '@shopify/flash-list'
+import { impactAsync } from 'expo-haptics'
+import { useState, type ReactNode } from 'react'
+import { View } from 'react-native'
+import type { TableSummary } from '@/db/tableSummaryRepository'
+import { useOpenTable } from '@/features/navigation/useOpenTable'
+import { NEW_TABLE_BUTTON_OFFSET, NewTableButton } from './NewTableButton'
+import { SearchButton } from './SearchButton'
+import { TableActionsSheet } from './TableActionsSheet'
+import { TableCard } from './TableCard'
+
+interface TableListProps {
+  summaries: TableSummary[]
+  selectedTableId?: string
+}
+
+export function TableList({ summaries, selectedTableId }: TableListProps): ReactNode {
+  const openTable = useOpenTable()
+  const [actionsTableId, setActionsTableId] = useState<string | null>(null)
+  const actionsTable = summaries.find(({ table }) => table.id === actionsTableId)?.table
+
+  function showActions(tableId: string): void {
+    void impactAsync()
+    setActionsTableId(tableId)
+  }
+
+  return (
+    <View className="flex-1">
+      <SearchButton />
+      <FlashList
+        data={summaries}
+        keyExtractor={({ table }) => table.id}
+        keyboardShouldPersistTaps="handled"
+        // The default would keep a restored first table scrolled out of view.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingBottom: NEW_TABLE_BUTTON_OFFSET }}
+        renderItem={({ item: summary }) => (
+          <TableCard
+            summary={summary}
+            isSelected={summary.table.id === selectedTableId}
+            onPress={() => openTable(summary.table.id)}
+            onLongPress={() => showActions(summary.table.id)}
+          />
+        )}
+      />
+      <NewTableButton />
+      {actionsTable && (
+        <TableActionsSheet
+          table={actionsTable}
+          isSelected={actionsTable.id === selectedTableId}
+          onClose={() => setActionsTableId(null)}
+        />
+      )}
+    </View>
+  )
+}
