@@ -20,6 +20,8 @@ describe('parseRows', () => {
     ['of yes and no', 'Dairy\tYes\tMilk\nBakery\tNo\tRolls'],
     ['of 1 and 0', '1\tDairy\tMilk\n0\tBakery\tRolls'],
     ['from a German spreadsheet', 'WAHR\tDairy\tMilk\nFALSCH\tBakery\tRolls'],
+    ['under a header', 'Done\tCategory\tItem\nTRUE\tDairy\tMilk\nFALSE\tBakery\tRolls'],
+    ['in a code fence', '```tsv\nTRUE\tDairy\tMilk\nFALSE\tBakery\tRolls\n```'],
     ['between empty columns', '\tTRUE\t\tDairy\tMilk\t\n\tFALSE\t\tBakery\tRolls\t'],
   ])('reads a check column %s', (_, text) => {
     expect(parseRows(text)).toEqual([MILK, ROLLS])

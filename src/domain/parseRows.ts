@@ -1,16 +1,17 @@
-import { countFilledCells, getFilledColumns, joinCells, type CellGrid } from './cellGrid'
-import { hasQuantities, isCheckLabel, parseCheckCell } from './checkColumn'
-import { parseListItem } from './listMarkers'
+import { countFilledCells, getFilledColumns, joinCells, type CellGrid } from './formats/cellGrid'
+import { getCheckValueRatio, parseCheckCell } from './formats/checkColumn'
+import { isKnownHeader } from './formats/gridHeader'
+import { parseListItem } from './formats/listMarkers'
 import type { RowContent } from './row'
-import { splitPastedText } from './splitPastedText'
+import { splitPastedText } from './formats/splitPastedText'
 
 /** Word processors put a tab after the number of a list item. */
 const STEP_NUMBER = /^\(?(?:\d{1,4}(?:\.\d{1,4}){0,3}|[a-z]|[ivx]{2,4})[.)]$/i
 
 function isCheckColumn(cells: string[]): boolean {
-  const values = isCheckLabel(cells[0] ?? '') ? cells.slice(1) : cells
-  if (values.length === 0) return false
-  return values.every((cell) => parseCheckCell(cell) !== null) && !hasQuantities(values)
+  const [firstCell = '', ...otherCells] = cells
+  const hasLabel = parseCheckCell(firstCell) === null && otherCells.length > 1
+  return getCheckValueRatio(hasLabel ? otherCells : cells) === 1
 }
 
 function removeIndentation(cells: string[]): string[] {
@@ -66,7 +67,10 @@ function parseLine(cells: string[], layout: ColumnLayout): RowContent {
 export function parseRows(text: string): RowContent[] {
   const grid = splitPastedText(text)
   const layout = getColumnLayout(grid)
+  // Above a check column, a line of column labels cannot be a row.
+  const hasHeader = layout.checkIndex !== -1 && isKnownHeader(grid[0] ?? [])
   return grid
+    .slice(hasHeader ? 1 : 0)
     .map((cells) => (cells.length > 1 ? parseLine(cells, layout) : parseTextCells(cells, false)))
     .filter((row) => row.item !== '')
 }

@@ -2,11 +2,12 @@ import { parseListItem } from './listMarkers'
 
 /** Spreadsheets write TRUE and FALSE in the user's language. */
 const CHECKED_WORD =
-  /^(?:true|wahr|vrai|verdadero|verdadeiro|vero|waar|sant|prawda|истина|yes|y|ja|oui|s[ií]|sim|да|x|×|1|done|checked|completed?|packed)$/i
+  /^(?:true|wahr|vrai|verdadero|verdadeiro|vero|waar|sant|prawda|истина|yes|y|ja|oui|s[ií]|sim|да|x|×|1|done|checked|completed?)$/i
 const UNCHECKED_WORD =
-  /^(?:false|falsch|faux|falso|onwaar|falskt|fałsz|ложь|no|n|nein|nee|non|não|нет|0|not (?:done|started|packed)|unchecked|incomplete|to[ -]?do|open|pending|in progress)$/i
+  /^(?:false|falsch|faux|falso|onwaar|falskt|fałsz|ложь|no|n|nein|nee|non|não|нет|0|not done|unchecked|incomplete)$/i
+
 const CHECK_LABEL =
-  /^(?:(?:is[ _]?)?(?:check(?:ed|box)?|done|completed?|tick(?:ed)?|packed|bought)|status|erledigt|fait|hecho)\??$/i
+  /^(?:is[ _]?)?(?:checked|checkbox|done|completed?|tick(?:ed)?|packed|bought|erledigt|fait|hecho)\??$/i
 
 /** Returns null if the trimmed `cell` is not a check value. An empty cell is unchecked. */
 export function parseCheckCell(cell: string): boolean | null {
@@ -20,16 +21,15 @@ export function isCheckLabel(cell: string): boolean {
   return CHECK_LABEL.test(cell)
 }
 
-/** Tells whether at least half of the non-empty `cells` of a column are check values. */
-export function hasCheckValues(cells: string[]): boolean {
-  const values = cells.filter((cell) => cell !== '')
-  const checkValues = values.filter((cell) => parseCheckCell(cell) !== null)
-  return checkValues.length > 0 && checkValues.length * 2 >= values.length
-}
-
 /** Numbers other than 0 and 1, or ones without a zero, are quantities and not checks. */
-export function hasQuantities(cells: string[]): boolean {
+function hasQuantities(cells: string[]): boolean {
   const numbers = cells.filter((cell) => /^\d/.test(cell))
   if (numbers.length === 0) return false
   return !numbers.includes('0') || numbers.some((cell) => cell !== '0' && cell !== '1')
+}
+
+/** Returns the fraction, from 0 to 1, of a column's non-empty `cells` that are check values. */
+export function getCheckValueRatio(cells: string[]): number {
+  if (cells.length === 0 || hasQuantities(cells)) return 0
+  return cells.filter((cell) => parseCheckCell(cell) !== null).length / cells.length
 }

@@ -1,4 +1,4 @@
-import { toSingleLine } from './text'
+import { toSingleLine } from '../text'
 
 /** White space, and the zero-width and direction marks that chat apps put around list items. */
 const PADDING = /[\s\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069]/

@@ -1,5 +1,6 @@
 import type { CellGrid } from './cellGrid'
 import { trimPadding } from './listMarkers'
+import { normalizeText } from './normalizeText'
 
 interface ScannedCell {
   value: string
@@ -7,10 +8,7 @@ interface ScannedCell {
   endIndex: number
 }
 
-/** Replaces every kind of line break with a line feed. */
-export function normalizeLineBreaks(text: string): string {
-  return text.replace(/\r\n?|[\v\f\u0085\u2028\u2029]/g, '\n')
-}
+const LINE_BREAK = /\r\n?|[\v\f\u0085\u2028\u2029]/g
 
 /** Returns null unless quotes enclose the whole cell, as a spreadsheet writes them. */
 function scanQuotedCell(text: string, startIndex: number): ScannedCell | null {
@@ -21,8 +19,8 @@ function scanQuotedCell(text: string, startIndex: number): ScannedCell | null {
   }
   if (quoteIndex === -1 || !/[\t\n]/.test(text.charAt(quoteIndex + 1))) return null
   const content = text.slice(startIndex + 1, quoteIndex)
-  // A tab between the quotes means that they belong to different cells.
-  if (content.includes('\t')) return null
+  // With a tab and a line break between them, the quotes belong to different rows.
+  if (content.includes('\t') && content.includes('\n')) return null
   return { value: content.replace(/""/g, '"'), endIndex: quoteIndex + 1 }
 }
 
@@ -38,7 +36,7 @@ function scanPlainCell(text: string, startIndex: number): ScannedCell {
  * unbalanced quotes, and each of them would absorb the lines that follow it.
  */
 export function splitPastedText(pastedText: string): CellGrid {
-  const text = `${normalizeLineBreaks(pastedText.replace(/^\ufeff/, ''))}\n`
+  const text = `${normalizeText(pastedText.replace(LINE_BREAK, '\n'))}\n`
   const hasColumns = text.includes('\t')
   const grid: CellGrid = []
   let cells: string[] = []

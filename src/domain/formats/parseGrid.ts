@@ -1,0 +1,70 @@
+import { MAX_ROW_COUNT } from '../limits'
+import type { RowContent } from '../row'
+import { truncateText } from '../text'
+import { countFilledCells, joinCells, type CellGrid } from './cellGrid'
+import { parseCheckCell } from './checkColumn'
+import { FileError } from './FileError'
+import { getColumnRoles, type ColumnRoles } from './gridColumns'
+import { findHeaderIndex } from './gridHeader'
+import type { FileContent } from './tableContent'
+
+/** These are plausible categories, so they count as unchecked but identify no check column. */
+const UNFINISHED_STATUS = /^(?:to[ -]?do|open|pending|not started|in progress|n\/a)$/i
+
+const TOTAL_LINE = /^(?:grand )?totals?:? [\d.,$€£ ]+$/i
+const MAX_EXCERPT_LENGTH = 40
+
+function parseCheck(cell: string, item: string): boolean {
+  const checked = UNFINISHED_STATUS.test(cell) ? false : parseCheckCell(cell)
+  if (checked !== null) return checked
+  throw new FileError({
+    code: 'unknownCheckValue',
+    value: truncateText(cell, MAX_EXCERPT_LENGTH),
+    item: truncateText(item, MAX_EXCERPT_LENGTH),
+  })
+}
+
+function parseLine(cells: string[], roles: ColumnRoles): RowContent {
+  const checkCell = cells[roles.checkIndex] ?? ''
+  // A note between the rows starts in the first column, whichever role that column has.
+  const isNote =
+    checkCell === ''
+      ? cells.length === 1
+      : countFilledCells(cells) === 1 && parseCheckCell(checkCell) === null
+  if (isNote) return { checked: false, category: '', item: joinCells(cells) }
+
+  const assignedIndexes = Object.values(roles)
+  const extraCells = cells.filter((_, index) => !assignedIndexes.includes(index))
+  const item = joinCells([cells[roles.itemIndex] ?? '', ...extraCells])
+  return { checked: parseCheck(checkCell, item), category: cells[roles.categoryIndex] ?? '', item }
+}
+
+/** Removes the comments, and one title followed by an empty line, above the first full line. */
+function removePreamble(grid: CellGrid): CellGrid {
+  const startIndex = grid.findIndex((cells) => countFilledCells(cells) > 1)
+  if (startIndex === -1) return grid
+  const lines = grid.slice(0, startIndex).map(joinCells)
+  const titleCount = lines.filter((line) => line !== '' && !line.startsWith('# ')).length
+  const hasTitle = titleCount === 1 && grid[0]?.[0] !== '' && lines.at(-1) === ''
+  return titleCount === 0 || hasTitle ? grid.slice(startIndex) : grid
+}
+
+/** Reads the `lines` under `header`, which may be empty. Extra columns join the item. */
+export function parseGridBody(header: string[], lines: CellGrid): FileContent {
+  // A sheet that is laid out for printing repeats its header.
+  const body = lines.filter((cells) => cells.some((cell, index) => cell !== header[index]))
+  const roles = getColumnRoles(header, body.slice(0, MAX_ROW_COUNT))
+  return {
+    categoryLabel: header[roles.categoryIndex],
+    itemLabel: header[roles.itemIndex],
+    rows: body.map((cells) => parseLine(cells, roles)),
+  }
+}
+
+/** Reads spreadsheet cells, without the lines above the header and a final total. */
+export function parseGrid(grid: CellGrid): FileContent {
+  const lines = removePreamble(grid).filter((cells) => countFilledCells(cells) > 0)
+  if (TOTAL_LINE.test(joinCells(lines.at(-1) ?? []))) lines.pop()
+  const headerIndex = findHeaderIndex(lines)
+  return parseGridBody(lines[headerIndex] ?? [], lines.slice(headerIndex + 1))
+}
