@@ -7,7 +7,6 @@ export interface TextFile {
 /** A file that the user chose. Its content is read on demand, so the size can be checked first. */
 export interface PickedFile {
   name: string
-  /** 0 if the file provider reports no size. */
   byteCount: number
   readBytes(): Promise<Uint8Array>
 }

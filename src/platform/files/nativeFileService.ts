@@ -1,4 +1,5 @@
 import { setStringAsync } from 'expo-clipboard'
+import { getDocumentAsync } from 'expo-document-picker'
 import { File, Paths } from 'expo-file-system'
 import { printAsync } from 'expo-print'
 import { shareAsync } from 'expo-sharing'
@@ -8,8 +9,12 @@ import type { FileService, PickedFile, TextFile } from './FileService'
 const PRINT_MARGINS = { top: 48, right: 48, bottom: 48, left: 48 }
 
 async function pickFile(): Promise<PickedFile | null> {
-  const { result: file } = await File.pickFileAsync()
-  return file && { name: file.name, byteCount: file.size, readBytes: () => file.bytes() }
+  // No type filter: file providers report inconsistent MIME types for CSV and Markdown.
+  const { assets } = await getDocumentAsync()
+  const asset = assets?.[0]
+  if (!asset) return null
+  const file = new File(asset.uri)
+  return { name: asset.name, byteCount: file.size, readBytes: () => file.bytes() }
 }
 
 async function shareFile({ name, mimeType, text }: TextFile): Promise<void> {
