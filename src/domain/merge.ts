@@ -31,3 +31,14 @@ function mergeRows(localRows: RowRecord[], remoteRows: RowRecord[]): RowRecord[]
 export function mergeDocuments(local: TableDocument, remote: TableDocument): TableDocument {
   return { table: mergeTables(local.table, remote.table), rows: mergeRows(local.rows, remote.rows) }
 }
+
+/** Returns whether merging `remote` into `local` would change nothing. */
+function includesDocument(local: TableDocument, remote: TableDocument): boolean {
+  const { table, rows } = mergeDocuments(local, remote)
+  return table === local.table && rows.every((row, index) => row === local.rows[index])
+}
+
+/** Compares values and timestamps, whatever the order of keys and rows. */
+export function isSameDocument(first: TableDocument, second: TableDocument): boolean {
+  return includesDocument(first, second) && includesDocument(second, first)
+}
