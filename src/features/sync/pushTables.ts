@@ -1,0 +1,66 @@
+import { readTableDocument } from '@/db/documentRepository'
+import { findTableRevision, listTableRevisions, saveSyncFileRecord } from '@/db/syncRepository'
+import { getSyncFileName, serializeSyncFile } from '@/domain/syncFile'
+import { runCommand } from '@/features/app/commandContext'
+import { loadTableForWrite } from '@/features/tables/loadTableForWrite'
+import { getFileErrorCode, type PulledFile, type SyncErrorCode, type SyncRun } from './syncRun'
+
+interface TablePush {
+  tableId: string
+  file: PulledFile | undefined
+  isFileOutdated: boolean
+  conflictCopies: PulledFile[]
+}
+
+/** Every device must keep the same one of a table's files. A conflict copy has the longer name. */
+function compareFiles(first: PulledFile, second: PulledFile): number {
+  return first.fileId.length - second.fileId.length || (first.fileId < second.fileId ? -1 : 1)
+}
+
+function planPushes(tableRevisions: Map<string, number>, files: PulledFile[]): TablePush[] {
+  const pushes: TablePush[] = []
+  for (const [tableId, revision] of tableRevisions) {
+    const tableFiles = files.filter((file) => file.tableId === tableId).sort(compareFiles)
+    if (tableFiles.some((file) => file.errorCode)) continue
+    const [file, ...conflictCopies] = tableFiles
+    const isFileOutdated = file?.tableRevision !== revision
+    if (isFileOutdated || conflictCopies.length > 0) {
+      pushes.push({ tableId, file, isFileOutdated, conflictCopies })
+    }
+  }
+  return pushes
+}
+
+async function writeTable(run: SyncRun, tableId: string, fileId?: string): Promise<void> {
+  // The revision is that of the content, so an edit during the write leaves the table unsynced.
+  const { content, tableRevision } = await runCommand(run, async (scope) => {
+    const { table } = await loadTableForWrite(scope, tableId)
+    return {
+      content: await readTableDocument(scope.transaction, table),
+      tableRevision: await findTableRevision(scope.transaction, tableId),
+    }
+  })
+  const text = serializeSyncFile(content)
+  const file = await run.drive.writeFile(getSyncFileName(tableId), text, fileId)
+  const record = { fileId: file.id, fileVersion: file.version, tableId, tableRevision }
+  await run.database.runTransaction((transaction) => saveSyncFileRecord(transaction, record))
+}
+
+/**
+ * Writes each table that differs from its file or has none, then removes its merged conflict
+ * copies. A table that fails does not stop the others. Returns the last failure, or null.
+ */
+export async function pushTables(run: SyncRun, files: PulledFile[]): Promise<SyncErrorCode | null> {
+  const pushes = planPushes(await listTableRevisions(run.database), files)
+  let errorCode: SyncErrorCode | null = null
+  for (const [completedCount, push] of pushes.entries()) {
+    run.onProgress?.({ phase: 'push', completedCount, totalCount: pushes.length })
+    try {
+      if (push.isFileOutdated) await writeTable(run, push.tableId, push.file?.fileId)
+      for (const { fileId } of push.conflictCopies) await run.drive.removeFile(fileId)
+    } catch (error) {
+      errorCode = getFileErrorCode(error)
+    }
+  }
+  return errorCode
+}
