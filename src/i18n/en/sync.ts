@@ -1,1 +1,44 @@
-export const sync = {} as const
+export const sync = {
+  title: 'Sync',
+  switchLabel: { iCloud: 'Sync with iCloud Drive', directory: 'Sync with a cloud folder' },
+  off: {
+    iCloud: 'Keep your tables the same on all your devices',
+    directory: 'Choose the same folder on each of your devices',
+  },
+  syncing: 'Syncing…',
+  progress: {
+    pull: 'Receiving table {{number, number}} of {{totalCount, number}}',
+    push: 'Sending table {{number, number}} of {{totalCount, number}}',
+  },
+  upToDate: 'Up to date · last synced {{time}}',
+  lastSynced: 'Last synced {{time}}',
+  neverSynced: 'Not synced yet',
+  dateAndTime: '{{date}}, {{time}}',
+  syncNow: 'Sync now',
+  directory: 'Folder',
+  unnamedDirectory: 'In your cloud drive',
+  corruptCopies_one: 'Export damaged sync file',
+  corruptCopies_other: 'Export {{count, number}} damaged sync files',
+  corruptCopiesHint: 'Retick keeps a copy for 30 days after a repair',
+  corruptCopiesFileName: 'Retick damaged sync files.txt',
+  errors: {
+    refused: 'Sign in to your cloud account in system settings',
+    offline: 'You’re offline. Your changes are saved here and will sync when you reconnect.',
+    unreachable:
+      'Your cloud drive isn’t responding or is full. Your changes are saved here and will sync later.',
+    notDownloaded: 'Some tables are still downloading from your cloud drive.',
+    newerVersion: 'A table was saved by a newer version of Retick. Update the app to sync it.',
+    corruptFile: 'A table’s sync file is damaged. Open Retick on your other device to repair it.',
+    localWriteFailed: 'Couldn’t save the synced changes. Free up storage on this device.',
+  },
+  pill: {
+    synced: 'Synced',
+    syncing: 'Syncing…',
+    offline: 'Offline',
+    downloading: 'Downloading',
+    signedOut: 'Sync is off',
+    failed: 'Sync failed',
+  },
+  pillLabel: '{{status}}, {{action}}',
+  openSettings: 'Open sync settings',
+} as const
