@@ -1,12 +1,17 @@
-import { getLocalDate } from './localTime'
+import { addLocalMinutes, getLocalDate } from './localTime'
+import { getNextSlot } from './resetSchedule'
 import {
   getClearingSlot,
+  getLaterLocalTime,
   getProgress,
   readStoredLocalTime,
   type CheckTimeCount,
   type ResetState,
 } from './resetState'
 import type { CompletionRecords, Progress, StoredSchedule, SyncedTable } from './table'
+
+/** Ten years. It bounds the work for a schedule that was set under a clock far in the past. */
+const MAX_MISSED_PERIOD_AGE_MINUTES = 10 * 365 * 24 * 60
 
 /** Returns `stored` itself unless one of `candidates` is new or `isBetter` than its record. */
 function keepBestRecords(
@@ -51,6 +56,21 @@ export function updateCompletionRecords(
     countExpiredChecks(table.schedule, counts, state),
     (candidate, record) => candidate.checkedCount > record.checkedCount,
   )
+}
+
+/** Adds an empty record for each ended period of the current schedule that had no checks. */
+export function addMissedRecords(
+  { schedule, completionRecords }: Pick<SyncedTable, 'schedule' | 'completionRecords'>,
+  { localNow }: ResetState,
+): CompletionRecords {
+  const earliestTime = addLocalMinutes(localNow, -MAX_MISSED_PERIOD_AGE_MINUTES)
+  const records = { ...completionRecords }
+  let slot = getNextSlot(schedule, getLaterLocalTime(schedule.effectiveFrom, earliestTime))
+  while (slot !== null && slot <= localNow) {
+    records[getLocalDate(slot)] ??= { checkedCount: 0, totalCount: 0 }
+    slot = getNextSlot(schedule, slot)
+  }
+  return records
 }
 
 export function mergeCompletionRecords(

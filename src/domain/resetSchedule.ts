@@ -10,7 +10,7 @@ export interface Schedule {
   mode: (typeof RESET_MODES)[number]
   /** `HH:mm`. */
   time: string
-  /** ISO weekdays: Monday is 1. */
+  /** ISO weekdays in ascending order: Monday is 1. */
   weekdays: number[]
   /** 1 to 31, clamped to the last day of a shorter month. */
   monthDay: number
@@ -52,4 +52,17 @@ export function getLatestSlot(schedule: Schedule, localTime: LocalTime): LocalTi
 /** Returns the first slot after `localTime`, or null if `schedule` has no slots. */
 export function getNextSlot(schedule: Schedule, localTime: LocalTime): LocalTime | null {
   return findSlot(schedule, localTime, 1, (slot) => slot > localTime)
+}
+
+export function isScheduleValid({ mode, weekdays }: Schedule): boolean {
+  return mode !== 'weekly' || weekdays.length > 0
+}
+
+/** Compares only the fields that the schedules' mode uses. */
+export function isSameSchedule(first: Schedule, second: Schedule): boolean {
+  if (first.mode !== second.mode) return false
+  if (first.mode === 'off') return true
+  if (first.time !== second.time) return false
+  if (first.mode === 'weekly') return first.weekdays.join() === second.weekdays.join()
+  return first.mode === 'daily' || first.monthDay === second.monthDay
 }

@@ -1,20 +1,26 @@
 import { listLiveTables, saveTable } from '@/db/tableRepository'
-import type { Schedule } from '@/domain/resetSchedule'
+import { addMissedRecords } from '@/domain/completionRecords'
+import { isSameSchedule, isScheduleValid, type Schedule } from '@/domain/resetSchedule'
 import { createStoredSchedule, getResetState } from '@/domain/resetState'
 import { updateTableRecord } from '@/domain/table'
 import { runCommand, type CommandContext } from '@/features/app/commandContext'
 import { loadTableForWrite } from '@/features/tables/loadTableForWrite'
 import { recordTableReset } from './recordTableReset'
 
-export function setSchedule(
+export async function setSchedule(
   context: CommandContext,
   tableId: string,
   schedule: Schedule,
 ): Promise<void> {
-  return runCommand(context, async (scope) => {
+  if (!isScheduleValid(schedule)) throw new Error('schedule.weekdays is empty in mode "weekly"')
+  await runCommand(context, async (scope) => {
     const { table, resetState } = await loadTableForWrite(scope, tableId)
+    if (isSameSchedule(table.schedule, schedule)) return
+    // The periods that were missed under the old schedule cannot be derived from the new one.
+    const completionRecords = addMissedRecords(table, resetState)
     const changes = { schedule: createStoredSchedule(schedule, resetState) }
-    await saveTable(scope.transaction, updateTableRecord(table, changes, scope.now.timestamp))
+    const updatedTable = updateTableRecord(table, changes, scope.now.timestamp)
+    await saveTable(scope.transaction, { ...updatedTable, completionRecords })
   })
 }
 

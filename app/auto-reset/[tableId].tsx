@@ -1,0 +1,1 @@
+export { AutoResetScreen as default } from '@/features/reset/AutoResetScreen'
