@@ -1,45 +1,12 @@
-import { useState, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { Section } from '@/components/ui/Section'
-import { SegmentedControl } from '@/components/ui/SegmentedControl'
-import { Text } from '@/components/ui/Text'
 import type { Fakes } from '../fakes/createFakes'
 import { AD_OUTCOMES } from '../fakes/FakeAdProvider'
 import { PURCHASE_OUTCOMES, STORE_CONNECTIONS } from '../fakes/FakeBilling'
+import { OutcomeControl } from './OutcomeControl'
 
 const PURCHASE_STATUSES = ['notOwned', 'pending', 'owned'] as const
-
-interface OutcomeControlProps<Value> {
-  label: string
-  values: readonly Value[]
-  initialValue: Value
-  onChange: (value: Value) => void
-}
-
-function OutcomeControl<Value extends string>({
-  label,
-  values,
-  initialValue,
-  onChange,
-}: OutcomeControlProps<Value>): ReactNode {
-  const [selectedValue, setSelectedValue] = useState(initialValue)
-  return (
-    <View className="gap-1">
-      <Text variant="caption" className="px-1">
-        {label}
-      </Text>
-      <SegmentedControl
-        label={label}
-        options={values.map((value) => ({ value, label: value }))}
-        value={selectedValue}
-        onChange={(value) => {
-          setSelectedValue(value)
-          onChange(value)
-        }}
-      />
-    </View>
-  )
-}
 
 export function StorePanel({
   billing,
