@@ -15,6 +15,15 @@ test.each([
   expect(parseSyncFile(fileText)).toEqual({ kind: 'valid', content })
 })
 
+test('completion records are written in date order', () => {
+  const record = { checkedCount: 1, totalCount: 1 }
+  const completionRecords = { '2027-03-02': record, '2027-03-01': record }
+
+  const fileText = serializeSyncFile({ table: { ...content.table, completionRecords }, rows: [] })
+
+  expect(fileText).toMatch(/2027-03-01.*2027-03-02/)
+})
+
 test('a file holds only ASCII', () => {
   expect(text).toMatch(/^[ -~]+$/)
 })

@@ -30,8 +30,13 @@ export function findTableIdInPath(path: string): string | null {
 }
 
 /** Returns ASCII, because iOS cannot read a file that is truncated within a UTF-8 sequence. */
-export function serializeSyncFile({ table, rows }: TableDocument): string {
-  const text = JSON.stringify({ format: FORMAT, version: VERSION, tableId: table.id, table, rows })
+export function serializeSyncFile(content: TableDocument): string {
+  // Devices receive completion records in different orders, and must still produce the same text.
+  const records = Object.entries(content.table.completionRecords)
+  records.sort(([firstDate], [secondDate]) => (firstDate < secondDate ? -1 : 1))
+  const table = { ...content.table, completionRecords: Object.fromEntries(records) }
+  const header = { format: FORMAT, version: VERSION, tableId: table.id }
+  const text = JSON.stringify({ ...header, table, rows: content.rows })
   return text.replace(
     /[\u0080-\uffff]/g,
     (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,

@@ -2,7 +2,6 @@ import {
   findTableRevision,
   insertCorruptSyncFile,
   listSyncFileRecords,
-  listTableRevisions,
   removeSyncFileRecordsExcept,
   saveSyncFileRecord,
   type SyncFileRecord,
@@ -73,29 +72,18 @@ async function pullFile(
   })
 }
 
-function isUnchanged(
-  file: DriveFile,
-  { fileVersion, tableId, tableRevision }: SyncFileRecord,
-  tableRevisions: Map<string, number>,
-): boolean {
-  if (file.version === null || file.version !== fileVersion) return false
-  return tableId === null || tableRevision === tableRevisions.get(tableId)
-}
-
-/** Merges each file that changed, or whose table changed, and returns every file on the drive. */
+/** Merges each file that changed since this device read or wrote it, and returns every file. */
 export async function pullFiles(run: SyncRun): Promise<PulledFile[]> {
   const { database, drive, onProgress } = run
   const files = await drive.listFiles()
   const fileIds = files.map((file) => file.id)
   await database.runTransaction((transaction) => removeSyncFileRecordsExcept(transaction, fileIds))
   const records = await listSyncFileRecords(database)
-  const tableRevisions = await listTableRevisions(database)
 
   const filesById = new Map<string, PulledFile>(records.map((record) => [record.fileId, record]))
-  const changedFiles = files.filter((file) => {
-    const record = filesById.get(file.id)
-    return !record || !isUnchanged(file, record, tableRevisions)
-  })
+  const changedFiles = files.filter(
+    ({ id, version }) => version === null || version !== filesById.get(id)?.fileVersion,
+  )
   for (const [completedCount, file] of changedFiles.entries()) {
     onProgress?.({ phase: 'pull', completedCount, totalCount: changedFiles.length })
     const expectedTableId = filesById.get(file.id)?.tableId ?? findTableIdInPath(file.id)

@@ -8,7 +8,7 @@ import { getFileErrorCode, type PulledFile, type SyncErrorCode, type SyncRun } f
 interface TablePush {
   tableId: string
   file: PulledFile | undefined
-  isFileOutdated: boolean
+  hasLocalChanges: boolean
   conflictCopies: PulledFile[]
 }
 
@@ -23,15 +23,15 @@ function planPushes(tableRevisions: Map<string, number>, files: PulledFile[]): T
     const tableFiles = files.filter((file) => file.tableId === tableId).sort(compareFiles)
     if (tableFiles.some((file) => file.errorCode)) continue
     const [file, ...conflictCopies] = tableFiles
-    const isFileOutdated = file?.tableRevision !== revision
-    if (isFileOutdated || conflictCopies.length > 0) {
-      pushes.push({ tableId, file, isFileOutdated, conflictCopies })
+    const hasLocalChanges = file?.tableRevision !== revision
+    if (hasLocalChanges || conflictCopies.length > 0) {
+      pushes.push({ tableId, file, hasLocalChanges, conflictCopies })
     }
   }
   return pushes
 }
 
-async function writeTable(run: SyncRun, tableId: string, fileId?: string): Promise<void> {
+async function writeTable(run: SyncRun, { tableId, file }: TablePush): Promise<void> {
   // The revision is that of the content, so an edit during the write leaves the table unsynced.
   const { content, tableRevision } = await runCommand(run, async (scope) => {
     const { table } = await loadTableForWrite(scope, tableId)
@@ -41,8 +41,12 @@ async function writeTable(run: SyncRun, tableId: string, fileId?: string): Promi
     }
   })
   const text = serializeSyncFile(content)
-  const file = await run.drive.writeFile(getSyncFileName(tableId), text, fileId)
-  const record = { fileId: file.id, fileVersion: file.version, tableId, tableRevision }
+  // A save of device-local state, such as the filter, increases the revision and changes no text.
+  const { id, version } =
+    file && file.tableRevision !== null && (await run.drive.readFile(file.fileId)) === text
+      ? { id: file.fileId, version: file.fileVersion }
+      : await run.drive.writeFile(getSyncFileName(tableId), text, file?.fileId)
+  const record = { fileId: id, fileVersion: version, tableId, tableRevision }
   await run.database.runTransaction((transaction) => saveSyncFileRecord(transaction, record))
 }
 
@@ -56,7 +60,7 @@ export async function pushTables(run: SyncRun, files: PulledFile[]): Promise<Syn
   for (const [completedCount, push] of pushes.entries()) {
     run.onProgress?.({ phase: 'push', completedCount, totalCount: pushes.length })
     try {
-      if (push.isFileOutdated) await writeTable(run, push.tableId, push.file?.fileId)
+      if (push.hasLocalChanges) await writeTable(run, push)
       for (const { fileId } of push.conflictCopies) await run.drive.removeFile(fileId)
     } catch (error) {
       errorCode = getFileErrorCode(error)
