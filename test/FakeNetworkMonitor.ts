@@ -1,7 +1,7 @@
 import type { NetworkMonitor } from '@/platform/network/NetworkMonitor'
 
 export class FakeNetworkMonitor implements NetworkMonitor {
-  private hasConnection = true
+  hasConnection = true
   private readonly listeners = new Set<() => void>()
 
   async isConnected(): Promise<boolean> {
