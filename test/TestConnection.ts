@@ -1,12 +1,16 @@
 import { Database } from 'node-sqlite3-wasm'
 import type { SqlConnection, SqlParameters } from '@/db/database'
 
-/** Real SQLite in memory behind expo-sqlite's async API. */
+/** Real SQLite, in memory by default, behind expo-sqlite's async API. */
 export class TestConnection implements SqlConnection {
   /** While true, the commit of every transaction that wrote fails, as on a full disk. */
   isDiskFull = false
-  private readonly sqlite = new Database()
+  private readonly sqlite: Database
   private hasUncommittedWrite = false
+
+  constructor(filePath?: string) {
+    this.sqlite = new Database(filePath)
+  }
 
   async execAsync(source: string) {
     if (source === 'BEGIN') this.hasUncommittedWrite = false

@@ -9,7 +9,10 @@ function compareManualOrder(first: Row, second: Row): number {
 }
 
 /** Rows that compare equal keep their manual order, in both directions. */
-export function sortRows(rows: readonly Row[], { sortColumn, sortDirection }: SortOrder): Row[] {
+export function sortRows<Item extends Row>(
+  rows: readonly Item[],
+  { sortColumn, sortDirection }: SortOrder,
+): Item[] {
   if (sortColumn === 'manual') return [...rows].sort(compareManualOrder)
   const sign = sortDirection === 'asc' ? 1 : -1
   const compareText = collator.compare

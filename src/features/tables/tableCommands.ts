@@ -69,7 +69,7 @@ export function duplicateTable(
   return runCommand(context, async (scope) => {
     const { table, resetState } = await loadTableForWrite(scope, tableId)
     const rows = await listRows(scope.transaction, tableId, resetState)
-    return insertTable(scope, { ...table, name, rows })
+    return insertTable(scope, { ...table, name, rows: rows.map(({ id, ...content }) => content) })
   })
 }
 

@@ -1,6 +1,6 @@
 import { listRows } from '@/db/rowRepository'
 import { findLiveTable } from '@/db/tableRepository'
-import { getResetState } from '@/domain/resetState'
+import { getResetState, type ResetState } from '@/domain/resetState'
 import type { Row } from '@/domain/row'
 import type { TableRecord } from '@/domain/table'
 import { runCommand, type CommandContext } from '@/features/app/commandContext'
@@ -9,6 +9,8 @@ export interface TableContent {
   table: TableRecord
   /** The live rows in manual order. */
   rows: Row[]
+  /** The state from which each row's `checked` was derived. */
+  resetState: ResetState
 }
 
 /** Returns null if the table does not exist or is deleted. */
@@ -19,9 +21,7 @@ export function loadTableContent(
   return runCommand(context, async ({ transaction, now }) => {
     const table = await findLiveTable(transaction, tableId)
     if (!table) return null
-    return {
-      table,
-      rows: await listRows(transaction, tableId, getResetState(table, now.localTime)),
-    }
+    const resetState = getResetState(table, now.localTime)
+    return { table, resetState, rows: await listRows(transaction, tableId, resetState) }
   })
 }

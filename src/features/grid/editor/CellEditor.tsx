@@ -1,0 +1,66 @@
+import { useEffect, useEffectEvent, type ReactNode } from 'react'
+import { TextInput, View } from 'react-native'
+import { MAX_FONT_SCALE } from '@/components/ui/Text'
+import { useTheme } from '@/design/ThemeProvider'
+import { cn } from '@/lib/cn'
+import { CELL_TEXT_CLASSES, COLUMN_CLASSES } from '../list/columnClasses'
+import { scrollFrameIntoView, type ListRef } from '../list/listGeometry'
+import { RowOverlay } from '../list/RowOverlay'
+import type { EditorState, RowFrame } from '../state/gridState'
+import { useGrid, useGridState } from '../state/useGrid'
+import { CellTextSizer } from './CellTextSizer'
+import { stopEditing } from './editorActions'
+import { useCellInput } from './useCellInput'
+
+interface CellEditorProps {
+  editor: EditorState
+  frame: RowFrame
+  listRef: ListRef
+}
+
+/**
+ * The grid's only text input, drawn over the edited cell. It moves from cell to cell without
+ * losing focus, so the keyboard stays up and recycling a row cannot touch its text.
+ */
+export function CellEditor({ editor, frame, listRef }: CellEditorProps): ReactNode {
+  const { column, text } = editor
+  const grid = useGrid()
+  const { colors } = useTheme()
+  const inputProps = useCellInput(editor)
+  const { viewportHeight, label } = useGridState((state) => ({
+    viewportHeight: state.viewportHeight,
+    label: state.view.table[`${column}Label`],
+  }))
+
+  // `frame.top` is no dependency: it changes while the user scrolls away and rows get measured.
+  const scrollToCell = useEffectEvent(() => scrollFrameIntoView(listRef, frame, viewportHeight))
+  useEffect(() => scrollToCell(), [frame.rowId, frame.height, viewportHeight, text])
+
+  return (
+    <RowOverlay frame={frame}>
+      <View className={cn(COLUMN_CLASSES.checked, 'pointer-events-none')} />
+      {column === 'item' && <View className={cn(COLUMN_CLASSES.category, 'pointer-events-none')} />}
+      <View className={cn(COLUMN_CLASSES[column], 'bg-card')}>
+        <View>
+          <CellTextSizer column={column} />
+          <TextInput
+            {...inputProps}
+            autoFocus
+            multiline
+            disableFullscreenUI
+            aria-label={label}
+            submitBehavior="submit"
+            returnKeyType="next"
+            scrollEnabled={false}
+            textAlignVertical="top"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            cursorColor={colors.primary}
+            onBlur={() => stopEditing(grid)}
+            className={cn(CELL_TEXT_CLASSES[column], 'absolute inset-0 text-foreground')}
+          />
+        </View>
+        <View className="pointer-events-none absolute inset-0 rounded-md border-2 border-primary" />
+      </View>
+    </RowOverlay>
+  )
+}

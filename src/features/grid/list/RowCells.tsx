@@ -1,0 +1,120 @@
+import GripVertical from 'lucide-react-native/icons/grip-vertical'
+import { memo, type ReactNode } from 'react'
+import { Pressable, View } from 'react-native'
+import { CategoryTag } from '@/components/ui/CategoryTag'
+import { Checkbox } from '@/components/ui/Checkbox'
+import { Icon } from '@/components/ui/Icon'
+import { Text } from '@/components/ui/Text'
+import { i18n } from '@/i18n'
+import { cn } from '@/lib/cn'
+import { CellTextSizer } from '../editor/CellTextSizer'
+import { commitCell } from '../editor/commitCell'
+import { editCell } from '../editor/editorActions'
+import { toggleRow } from '../state/rowActions'
+import { useGrid, useGridState } from '../state/useGrid'
+import { CELL_TEXT_CLASSES, COLUMN_CLASSES } from './columnClasses'
+import { getRowActionProps } from './rowAccessibility'
+
+const DragHandle = memo(function DragHandle(): ReactNode {
+  return (
+    <View
+      testID="drag-handle"
+      className="absolute inset-y-0 right-0 w-10 items-center justify-center"
+    >
+      <Icon icon={GripVertical} tone="muted" size={18} />
+    </View>
+  )
+})
+
+/** One row. It subscribes to its own values, so a change to another row does not render it. */
+export function RowCells({ rowId }: { rowId: string }): ReactNode {
+  const grid = useGrid()
+  const row = useGridState(({ view, editor, markedRowId, recentlyCheckedRowIds }) => {
+    const rowEditor = editor?.row.id === rowId ? editor : null
+    const {
+      checked = false,
+      category = '',
+      item = '',
+    } = view.rowsById.get(rowId) ?? rowEditor?.row ?? {}
+    const { color, categoryLabel, itemLabel, sortColumn } = view.table
+    return {
+      checked,
+      category,
+      item,
+      color,
+      categoryLabel,
+      itemLabel,
+      categoryColor: view.categories.get(category)?.color ?? color,
+      editedColumn: rowEditor?.column,
+      isMarked: markedRowId === rowId,
+      isMovable: sortColumn === 'manual',
+      isRecentlyChecked: recentlyCheckedRowIds.includes(rowId),
+    }
+  })
+  const actionProps = getRowActionProps(grid, rowId, row.isMovable)
+  const spokenItem = row.item || i18n.t('grid.emptyCell')
+
+  function handleToggle(): void {
+    if (row.editedColumn) commitCell(grid)
+    toggleRow(grid, rowId)
+  }
+
+  return (
+    <View
+      className={cn(
+        'min-h-12 grow flex-row border-b border-border',
+        row.isMarked ? 'bg-highlight' : 'bg-card',
+      )}
+    >
+      <Pressable
+        {...actionProps}
+        role="checkbox"
+        aria-checked={row.checked}
+        aria-label={row.category ? `${spokenItem}, ${row.category}` : spokenItem}
+        accessibilityHint={row.isMarked ? i18n.t('grid.searchResult') : undefined}
+        onPress={handleToggle}
+        className={cn(COLUMN_CLASSES.checked, 'active:bg-muted')}
+      >
+        <Checkbox isChecked={row.checked} color={row.color} isAnimated={row.isRecentlyChecked} />
+      </Pressable>
+      <Pressable
+        role="button"
+        aria-label={`${row.categoryLabel}: ${row.category || i18n.t('grid.emptyCell')}`}
+        onPress={() => editCell(grid, rowId, 'category')}
+        className={cn(COLUMN_CLASSES.category, 'active:bg-muted')}
+      >
+        {row.editedColumn === 'category' ? (
+          <CellTextSizer column="category" />
+        ) : (
+          row.category !== '' && (
+            <CategoryTag
+              isMultiline
+              label={row.category}
+              color={row.categoryColor}
+              className="mx-1.5 my-2.5"
+            />
+          )
+        )}
+      </Pressable>
+      <Pressable
+        {...actionProps}
+        role="button"
+        aria-label={`${row.itemLabel}: ${spokenItem}`}
+        onPress={() => editCell(grid, rowId, 'item')}
+        className={cn(COLUMN_CLASSES.item, 'active:bg-muted')}
+      >
+        {row.editedColumn === 'item' ? (
+          <CellTextSizer column="item" />
+        ) : (
+          <Text
+            tone={row.checked && !row.isMarked ? 'muted' : 'default'}
+            className={cn(CELL_TEXT_CLASSES.item, row.checked && 'line-through')}
+          >
+            {row.item}
+          </Text>
+        )}
+      </Pressable>
+      {row.isMovable && <DragHandle />}
+    </View>
+  )
+}
