@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import type { DataChange } from '@/db/database'
 import { useServices, type Services } from './services'
 
@@ -21,6 +21,7 @@ export function useLiveQuery<Result>(
 ): Result | undefined {
   const services = useServices()
   const [state, setState] = useState<QueryState<Result>>({})
+  const latestRunRef = useRef<Promise<QueryState<Result>>>(null)
   const changeTypesKey = changeTypes.join()
 
   useEffect(() => {
@@ -34,12 +35,15 @@ export function useLiveQuery<Result>(
       isStale = true
       if (isRunning) return
       isRunning = true
+      // A query that is replaced while it waits for its predecessor never runs.
+      await latestRunRef.current
       while (isStale && isSubscribed) {
         isStale = false
-        const nextState = await query(services).then(
+        latestRunRef.current = query(services).then(
           (data) => ({ data }),
           (error: unknown) => ({ error }),
         )
+        const nextState = await latestRunRef.current
         if (isSubscribed) setState(nextState)
       }
       isRunning = false

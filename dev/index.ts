@@ -1,0 +1,22 @@
+import '@expo/metro-runtime'
+import './browser/preview.css'
+import { createElement } from 'react'
+import { Platform } from 'react-native'
+import { readSettings } from '@/db/settingsRepository'
+import { registerApp } from '@/registerApp'
+import { keepInputFocus } from './browser/keepInputFocus'
+import { createDevServices } from './createDevServices'
+import { installDevConsole } from './devConsole'
+import { DevPanel } from './panel/DevPanel'
+
+if (Platform.OS === 'web') keepInputFocus()
+
+const services = createDevServices()
+
+// The fake store account is in memory. Without this, a reload would look like a refund.
+void readSettings(services.database).then(({ adFree }) => {
+  if (adFree) services.billing.status = 'owned'
+})
+
+installDevConsole(services)
+registerApp(services, createElement(DevPanel, { services }))
