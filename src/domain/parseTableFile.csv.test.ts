@@ -28,6 +28,11 @@ describe('parseTableFile with CSV', () => {
     ['the checks last', 'CATEGORY,ITEM,CHECKED\nDairy,Milk,TRUE\nBakery,Rolls,false'],
     ['the item first', 'Item,Category,Done\nMilk,Dairy,Y\nRolls,Bakery,N'],
     ['a status column', 'Category,Item,Status\nDairy,Milk,Done\nBakery,Rolls,Not started'],
+    ['statuses and no header', 'Dairy,Milk,Done\nBakery,Rolls,To do'],
+    ['Done as the first value', 'Done,Dairy,Milk\nNot done,Bakery,Rolls'],
+    ['Done above unknown labels', 'Done,Shelf,What\nyes,Dairy,Milk\nno,Bakery,Rolls'],
+    ['ones under Check', 'Check,Name,Item\n1,Dairy,Milk\n,Bakery,Rolls'],
+    ['unlabeled row numbers', ',checked,category,item\n0,True,Dairy,Milk\n1,False,Bakery,Rolls'],
     ['row numbers', '#,Done,Category,Item\n1,x,Dairy,Milk\n2,,Bakery,Rolls'],
     ['spaces around quoted cells', 'true, "Dairy" , "Milk"\nfalse, "Bakery", Rolls '],
     ['a repeated header', 'Done,Type,Item\nx,Dairy,Milk\nDone,Type,Item\n,Bakery,Rolls'],
@@ -43,6 +48,8 @@ describe('parseTableFile with CSV', () => {
     ['one column with a comma', 'Milk\nEggs\nSalt, coarse', ['Milk', 'Eggs', 'Salt, coarse']],
     ['one column of check words', 'Yes\nNo', ['Yes', 'No']],
     ['one column that starts with a label', 'Title\nDeed', ['Deed']],
+    ['one column with markers', '[x] Milk\n- Rolls', ['Milk*', 'Rolls']],
+    ['step numbers', '1,Close\n2,Drain', ['1 Close', '2 Drain']],
     ['categories and items', 'Dairy,Milk\n,Rolls\nJam', ['Dairy/Milk', 'Rolls', 'Jam']],
     ['items and checks', 'Milk,x\nRolls,', ['Milk*', 'Rolls']],
     ['items and quantities', 'Milk,1\nRolls,1', ['Milk 1', 'Rolls 1']],
@@ -69,6 +76,12 @@ describe('parseTableFile with CSV', () => {
   test('rejects an unclosed quote with its line number', () => {
     expect(() => parseCsvRows('Dairy,Milk\nBooks,"Dune\nBakery,Rolls')).toThrow(
       new FileError({ code: 'unbalancedQuote', lineNumber: 2 }),
+    )
+  })
+
+  test('rejects two columns that could both hold the checks', () => {
+    expect(() => parseCsvRows('Item,Urgent,Got\nMilk,no,x\nEggs,yes,')).toThrow(
+      new FileError({ code: 'ambiguousCheckColumn' }),
     )
   })
 

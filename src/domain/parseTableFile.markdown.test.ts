@@ -31,6 +31,7 @@ describe('parseTableFile with Markdown', () => {
     ],
     ['prose and quotes', 'Leave early\n> - [x] Map', ['Leave early', 'Map*']],
     ['a table', '| Item | Category | Done |\n|:--|---|---|\n| Rice | Food | [x] |', ['Food/Rice*']],
+    ['a table without outer pipes', 'Item | Category\n--- | ---\nRice | Food', ['Food/Rice']],
     ['a table with unknown labels', '| Shelf | What |\n|---|---|\n| Food | Rice |', ['Food/Rice']],
   ])('reads %s', (_, text, expected) => {
     expect(parseTableFile('list.md', text).rows.map(formatRowNotation)).toEqual(expected)

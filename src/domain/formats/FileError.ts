@@ -6,6 +6,7 @@ export type FileProblem =
   | { code: 'noRows' }
   | { code: 'unbalancedQuote'; lineNumber: number }
   | { code: 'unknownCheckValue'; value: string; item: string }
+  | { code: 'ambiguousCheckColumn' }
   | { code: 'invalidJson' }
   | { code: 'unknownJson' }
   | { code: 'invalidField'; path: string }

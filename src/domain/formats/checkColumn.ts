@@ -17,6 +17,11 @@ export function parseCheckCell(cell: string): boolean | null {
   return text === '' ? checked : null
 }
 
+/** These are also plausible categories, so they mean unchecked only within a check column. */
+export function isUnfinishedStatus(cell: string): boolean {
+  return /^(?:to[ -]?do|open|pending|not started|in progress|n\/a)$/i.test(cell)
+}
+
 export function isCheckLabel(cell: string): boolean {
   return CHECK_LABEL.test(cell)
 }

@@ -1,5 +1,6 @@
 import { getFilledColumns, type CellGrid } from './cellGrid'
-import { getCheckValueRatio, isCheckLabel } from './checkColumn'
+import { getCheckValueRatio, isCheckLabel, isUnfinishedStatus, parseCheckCell } from './checkColumn'
+import { FileError } from './FileError'
 import { isCategoryLabel, isItemLabel } from './gridHeader'
 
 /** Column indexes. -1 means that the grid has no such column. */
@@ -20,15 +21,31 @@ function isExportHeader([checkLabel, ...labels]: string[]): boolean {
   return checkLabel === 'checked' && labels.length === 2 && !isReordered
 }
 
+function isCheckCandidate(label: string, cells: string[]): boolean {
+  if (isCategoryLabel(label) || isItemLabel(label)) return false
+  if (/^(?:check|status)$/i.test(label)) return cells.some((cell) => parseCheckCell(cell) !== null)
+  return getCheckValueRatio(cells.filter((cell) => !isUnfinishedStatus(cell))) > 0.5
+}
+
 function findCheckIndex(header: string[], columns: Map<number, string[]>): number {
   const labeledIndex = header.findIndex(isCheckLabel)
   if (labeledIndex !== -1 || columns.size < 2) return labeledIndex
-  const match = [...columns].find(([index, cells]) => {
-    const label = header[index] ?? ''
-    if (isCategoryLabel(label) || isItemLabel(label)) return false
-    return getCheckValueRatio(cells) > (/^status$/i.test(label) ? 0 : 0.5)
-  })
-  return match?.[0] ?? -1
+  const candidates = [...columns].filter(([index, cells]) =>
+    isCheckCandidate(header[index] ?? '', cells),
+  )
+  if (candidates.length > 1) throw new FileError({ code: 'ambiguousCheckColumn' })
+  return candidates[0]?.[0] ?? -1
+}
+
+function findIdIndex(header: string[], body: CellGrid): number {
+  const hasUnlabeledNumbers = header[0] === '' && body.every(([cell = '']) => NUMBER.test(cell))
+  return hasUnlabeledNumbers ? 0 : header.findIndex((label) => ID_LABEL.test(label))
+}
+
+/** Beside "Item" or "Task", a label such as "Name" belongs to another column. */
+function findLabeledItemIndex(header: string[]): number {
+  const index = header.findIndex((label) => /^(?:item|task)s?$/i.test(label))
+  return index === -1 ? header.findIndex(isItemLabel) : index
 }
 
 /** Assigns roles by the labels of `header`, which may be empty, and then by content and position. */
@@ -37,14 +54,14 @@ export function getColumnRoles(header: string[], body: CellGrid): ColumnRoles {
 
   const columns = getFilledColumns(body)
   const checkIndex = findCheckIndex(header, columns)
-  const idIndex = header.findIndex((label) => ID_LABEL.test(label))
+  const idIndex = findIdIndex(header, body)
   const textIndexes = [...columns]
     .filter(([, cells]) => !cells.every((cell) => NUMBER.test(cell)))
     .map(([index]) => index)
     .filter((index) => index !== checkIndex && index !== idIndex)
   const [firstIndex = -1, secondIndex = -1] = textIndexes
 
-  let itemIndex = header.findIndex(isItemLabel)
+  let itemIndex = findLabeledItemIndex(header)
   let categoryIndex = header.findIndex(isCategoryLabel)
   if (categoryIndex === -1 && secondIndex !== -1 && firstIndex !== itemIndex) {
     categoryIndex = firstIndex

@@ -23,13 +23,13 @@ export function isKnownHeader(cells: string[]): boolean {
   return [isCheckLabel, isCategoryLabel, isItemLabel].filter((test) => cells.some(test)).length > 1
 }
 
-/** Tells whether `cells` have other text where the lines of `body` have check values. */
-function hasTextAboveChecks(cells: string[], body: CellGrid): boolean {
-  return [...getFilledColumns(body)].some(
-    ([index, column]) =>
-      parseCheckCell(cells[index] ?? '') === null &&
-      !/^\d/.test(cells[index] ?? '') &&
-      getCheckValueRatio(column) === 1,
+/** Tells whether `cell` is the label of a check column whose non-empty cells are `column`. */
+function isLabelOfChecks(cell: string, column: string[]): boolean {
+  const hasChecks = getCheckValueRatio(column) === 1
+  if (parseCheckCell(cell) === null) return isCheckLabel(cell) || (hasChecks && !/^\d/.test(cell))
+  // "Done" is a label above "yes" and "no", but a value above "Done" and "Not done".
+  return (
+    isCheckLabel(cell) && hasChecks && !column.some((value) => /done|check|complet/i.test(value))
   )
 }
 
@@ -47,14 +47,14 @@ export function findHeaderIndex(grid: CellGrid): number {
         : index < 4 && /^(?:item|task)s?$/i.test(cells.join('')),
     )
   }
+  // An export starts with its header, even if one of its rows reads like another.
   if (knownIndex !== -1 && firstCells[0] !== 'checked') return knownIndex
+  const columns = getFilledColumns(grid.slice(firstIndex + 1, MAX_ROW_COUNT))
   const hasLabel = firstCells.some(
-    (cell) => isItemLabel(cell) || /^(?:category|checked)$/i.test(cell),
+    (cell, index) =>
+      isItemLabel(cell) ||
+      /^(?:category|checked)$/i.test(cell) ||
+      isLabelOfChecks(cell, columns.get(index) ?? []),
   )
-  const body = grid.slice(firstIndex + 1, MAX_ROW_COUNT)
-  // "Done" is a label only if the lines below do not use it as a value.
-  const hasCheckLabel = firstCells.some(
-    (cell, index) => isCheckLabel(cell) && body.every((cells) => cells[index] !== cell),
-  )
-  return hasLabel || hasCheckLabel || hasTextAboveChecks(firstCells, body) ? firstIndex : -1
+  return hasLabel ? firstIndex : -1
 }

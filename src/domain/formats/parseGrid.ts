@@ -2,20 +2,18 @@ import { MAX_ROW_COUNT } from '../limits'
 import type { RowContent } from '../row'
 import { truncateText } from '../text'
 import { countFilledCells, joinCells, type CellGrid } from './cellGrid'
-import { parseCheckCell } from './checkColumn'
+import { isUnfinishedStatus, parseCheckCell } from './checkColumn'
 import { FileError } from './FileError'
 import { getColumnRoles, type ColumnRoles } from './gridColumns'
 import { findHeaderIndex } from './gridHeader'
+import { parseListItem } from './listMarkers'
 import type { FileContent } from './tableContent'
-
-/** These are plausible categories, so they count as unchecked but identify no check column. */
-const UNFINISHED_STATUS = /^(?:to[ -]?do|open|pending|not started|in progress|n\/a)$/i
 
 const TOTAL_LINE = /^(?:grand )?totals?:? [\d.,$€£ ]+$/i
 const MAX_EXCERPT_LENGTH = 40
 
 function parseCheck(cell: string, item: string): boolean {
-  const checked = UNFINISHED_STATUS.test(cell) ? false : parseCheckCell(cell)
+  const checked = isUnfinishedStatus(cell) ? false : parseCheckCell(cell)
   if (checked !== null) return checked
   throw new FileError({
     code: 'unknownCheckValue',
@@ -26,16 +24,18 @@ function parseCheck(cell: string, item: string): boolean {
 
 function parseLine(cells: string[], roles: ColumnRoles): RowContent {
   const checkCell = cells[roles.checkIndex] ?? ''
-  // A note between the rows starts in the first column, whichever role that column has.
-  const isNote =
+  // A line of text alone starts in the first column, whichever role that column has.
+  const isLoneText =
     checkCell === ''
       ? cells.length === 1
       : countFilledCells(cells) === 1 && parseCheckCell(checkCell) === null
-  if (isNote) return { checked: false, category: '', item: joinCells(cells) }
+  if (isLoneText) {
+    const { checked, text } = parseListItem(joinCells(cells))
+    return { checked, category: '', item: text }
+  }
 
-  const assignedIndexes = Object.values(roles)
-  const extraCells = cells.filter((_, index) => !assignedIndexes.includes(index))
-  const item = joinCells([cells[roles.itemIndex] ?? '', ...extraCells])
+  const otherIndexes = [roles.checkIndex, roles.categoryIndex, roles.idIndex]
+  const item = joinCells(cells.filter((_, index) => !otherIndexes.includes(index)))
   return { checked: parseCheck(checkCell, item), category: cells[roles.categoryIndex] ?? '', item }
 }
 

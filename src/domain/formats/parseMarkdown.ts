@@ -11,15 +11,20 @@ const TASK_MARKER = /^(?:[-*+]|(\d{1,4}[.)]))\s+\[([ xX])\](?:\s+|$)/
 /** A final parenthesis that is not escaped and fits the length limit of a category. */
 const CATEGORY_SUFFIX = /(?:^|\s)\(((?:\\.|[^\\()]){1,60})\)$/u
 
-/** An escape, a link, or text between emphasis or code marks. The bounds keep the search linear. */
-const INLINE_SYNTAX =
-  /\\([!-/:-@[-`{-~])|\[([^[\]]{1,500})\]\(([^\s()]{1,500})\)|(?<![\w*])(\*{1,3}|_{1,2}|~~|`)(?=[^\s*_~`])([^*`~]{1,500}?)(?<![\s\\])\4(?!\w)/g
+// The upper bounds keep the search linear.
+const ESCAPE = /\\([!-/:-@[-`{-~])/
+const LINK = /\[([^[\]]{1,500})\]\(([^\s()]{1,500})\)/
+const EMPHASIS =
+  /(?<![\w*])(?:\*{1,3}|__?|~~|`)([^\s*_~`][^*_~`]{0,500})(?<![\s\\])(?:\*{1,3}|__?|~~|`)(?!\w)/
+
+/** One pattern, so that an escaped character never starts a link or an emphasis. */
+const INLINE_SYNTAX = new RegExp(`${ESCAPE.source}|${LINK.source}|${EMPHASIS.source}`, 'g')
 
 function toPlainText(markdown: string): string {
   const text = markdown.replace(
     INLINE_SYNTAX,
-    (_, escaped?: string, label?: string, url?: string, _mark?: string, content?: string) =>
-      escaped ?? (label ? `${toPlainText(label)} (${url})` : toPlainText(content ?? '')),
+    (_, escaped?: string, label?: string, url?: string, emphasized?: string) =>
+      escaped ?? (label ? `${toPlainText(label)} (${url})` : toPlainText(emphasized ?? '')),
   )
   return toSingleLine(text)
 }
@@ -60,8 +65,8 @@ export function parseMarkdown(text: string): FileContent {
       if (index === titleIndex) content.name = toPlainText(block.text)
       else section = toPlainText(block.text)
     } else if (block.type === 'table') {
-      const [header = [], ...lines] = block.grid.map((cells) => cells.map(toPlainText))
-      const table = parseGridBody(header, lines)
+      const lines = block.lines.map((cells) => cells.map(toPlainText))
+      const table = parseGridBody(block.header.map(toPlainText), lines)
       content.categoryLabel ??= table.categoryLabel
       content.itemLabel ??= table.itemLabel
       for (const row of table.rows) content.rows.push({ ...row, category: row.category || section })

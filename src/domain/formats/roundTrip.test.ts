@@ -26,7 +26,10 @@ function createTextArbitrary(maxLength: number): fc.Arbitrary<string> {
 
 const labelArbitrary = createTextArbitrary(MAX_LABEL_LENGTH).filter(Boolean)
 const nameArbitrary = createTextArbitrary(MAX_NAME_LENGTH).filter(Boolean)
-const labelsArbitrary = fc.record({ categoryLabel: labelArbitrary, itemLabel: labelArbitrary })
+// The default labels in reverse read as a file whose columns were reordered.
+const labelsArbitrary = fc
+  .record({ categoryLabel: labelArbitrary, itemLabel: labelArbitrary })
+  .filter((labels) => labels.categoryLabel !== 'Item' || labels.itemLabel !== 'Category')
 const rowsArbitrary = fc.array(
   fc
     .record({

@@ -2,23 +2,24 @@ import { zodResolver } from '@hookform/resolvers/zod'
 import { useMemo, useState, type ReactNode } from 'react'
 import { Controller, useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 import * as z from 'zod/mini'
 import { Button } from '@/components/ui/Button'
 import { Card } from '@/components/ui/Card'
 import { FormScreen } from '@/components/ui/FormScreen'
-import { Notice } from '@/components/ui/Notice'
+import { SectionLabel } from '@/components/ui/Section'
 import { SwitchRow } from '@/components/ui/SwitchRow'
 import { TextField } from '@/components/ui/TextField'
 import { MAX_ROW_COUNT } from '@/domain/limits'
 import type { ParsedTable } from '@/domain/parseTableFile'
-import { isRowTooLong } from '@/domain/text'
 import { useServices } from '@/features/app/services'
 import { useCommand } from '@/features/app/useCommand'
 import { useOpenTable } from '@/features/navigation/useOpenTable'
+import { LimitNotices } from '@/features/share/LimitNotices'
 import { createTable } from '@/features/tables/tableCommands'
 import { nameSchema } from '@/lib/nameSchema'
 import { canPromoteFirstRow, promoteFirstRow } from './firstRowAsHeader'
-import { ImportRowList } from './ImportRowList'
+import { TablePreviewList } from './TablePreviewList'
 
 const resolver = zodResolver(z.object({ name: nameSchema }))
 
@@ -38,9 +39,6 @@ export function ImportForm({ parsedTable, isSpreadsheet }: ImportFormProps): Rea
     () => (isFirstRowHeader ? promoteFirstRow(parsedTable) : parsedTable),
     [isFirstRowHeader, parsedTable],
   )
-  const acceptedRows = table.rows.slice(0, MAX_ROW_COUNT)
-  const rejectedCount = table.rows.length - acceptedRows.length
-  const shortenedCount = acceptedRows.filter(isRowTooLong).length
 
   const submitForm = handleSubmit(async ({ name }) => {
     openTable(await createTable(services, { ...table, name }), { replace: true })
@@ -52,53 +50,41 @@ export function ImportForm({ parsedTable, isSpreadsheet }: ImportFormProps): Rea
       isScrollable={false}
       footer={
         <Button
-          label={t('importing.submit', { count: acceptedRows.length })}
+          label={t('importing.submit', { count: Math.min(table.rows.length, MAX_ROW_COUNT) })}
           isLoading={isRunning}
           onPress={() => runTask(submitForm)}
         />
       }
     >
-      <ImportRowList table={table}>
-        <Controller
-          control={control}
-          name="name"
-          render={({ field, fieldState }) => (
-            <TextField
-              ref={field.ref}
-              label={t('common.name')}
-              value={field.value}
-              error={fieldState.error?.message}
-              returnKeyType="done"
-              onChangeText={field.onChange}
-            />
+      <TablePreviewList table={table}>
+        <View className="gap-3 pb-5 pt-1">
+          <Controller
+            control={control}
+            name="name"
+            render={({ field, fieldState }) => (
+              <TextField
+                ref={field.ref}
+                label={t('common.name')}
+                value={field.value}
+                error={fieldState.error?.message}
+                returnKeyType="done"
+                onChangeText={field.onChange}
+              />
+            )}
+          />
+          {isSpreadsheet && canPromoteFirstRow(parsedTable) && (
+            <Card>
+              <SwitchRow
+                title={t('importing.firstRowIsHeader')}
+                value={isFirstRowHeader}
+                onValueChange={setIsFirstRowHeader}
+              />
+            </Card>
           )}
-        />
-        {isSpreadsheet && canPromoteFirstRow(parsedTable) && (
-          <Card>
-            <SwitchRow
-              title={t('importing.firstRowIsHeader')}
-              value={isFirstRowHeader}
-              onValueChange={setIsFirstRowHeader}
-            />
-          </Card>
-        )}
-        {rejectedCount > 0 && (
-          <Notice
-            variant="warning"
-            title={t('common.rowLimitReached')}
-            message={t('importing.rejectedRows', {
-              count: rejectedCount,
-              maxRowCount: MAX_ROW_COUNT,
-            })}
-          />
-        )}
-        {shortenedCount > 0 && (
-          <Notice
-            variant="warning"
-            message={t('importing.shortenedRows', { count: shortenedCount })}
-          />
-        )}
-      </ImportRowList>
+          <LimitNotices rows={table.rows} remainingRowCount={MAX_ROW_COUNT} />
+        </View>
+        <SectionLabel title={t('importing.previewTitle')} />
+      </TablePreviewList>
     </FormScreen>
   )
 }

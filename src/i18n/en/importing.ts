@@ -10,12 +10,6 @@ export const importing = {
   firstRowIsHeader: 'Use first row as column names',
   submit_one: 'Import {{count, number}} row',
   submit_other: 'Import {{count, number}} rows',
-  rejectedRows_one:
-    'A table holds {{maxRowCount, number}} rows, so the last row won’t be imported.',
-  rejectedRows_other:
-    'A table holds {{maxRowCount, number}} rows, so the last {{count, number}} won’t be imported.',
-  shortenedRows_one: '{{count, number}} row is too long and will be shortened.',
-  shortenedRows_other: '{{count, number}} rows are too long and will be shortened.',
   failedTitle: 'Couldn’t read this file',
   problems: {
     unavailable: 'It couldn’t be opened. If it’s in a cloud drive, download it and try again.',
@@ -28,6 +22,8 @@ export const importing = {
       'Line {{lineNumber}} has an unclosed or misplaced quotation mark. Fix it and try again.',
     unknownCheckValue:
       'The check column says “{{value}}” for “{{item}}”. Change it to true or false and try again.',
+    ambiguousCheckColumn:
+      'Several columns could hold the checks. Give the right one the heading “Done” and try again.',
     invalidJson: 'It isn’t valid JSON. It may be incomplete or damaged.',
     unknownJson: 'This JSON file isn’t a Retick export or backup.',
     invalidField: 'The value of “{{path}}” is missing or invalid.',

@@ -1,11 +1,10 @@
 import { FlashList } from '@shopify/flash-list'
 import Check from 'lucide-react-native/icons/check'
 import { useMemo, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Icon } from '@/components/ui/Icon'
+import { ListRow } from '@/components/ui/ListRow'
 import { PreviewRow } from '@/components/ui/RowPreview'
-import { SectionLabel } from '@/components/ui/Section'
 import { Text } from '@/components/ui/Text'
 import { useTheme } from '@/design/ThemeProvider'
 import { assignCategoryColors } from '@/domain/categoryColors'
@@ -49,19 +48,25 @@ function applyLimits(rows: RowContent[]): RowContent[] {
   }))
 }
 
-interface ImportRowListProps {
+interface TablePreviewListProps {
   table: ParsedTable
-  /** The form fields, which scroll with the rows. */
+  emptyMessage?: string
+  /** The content above the table, which scrolls with it. */
   children: ReactNode
 }
 
 /** Lists every row as it will be stored. */
-export function ImportRowList({ table, children }: ImportRowListProps): ReactNode {
-  const { t } = useTranslation()
+export function TablePreviewList({
+  table,
+  emptyMessage = '',
+  children,
+}: TablePreviewListProps): ReactNode {
   const rows = useMemo(() => applyLimits(table.rows), [table.rows])
   const colors = useMemo(() => assignCategoryColors(rows.map((row) => row.category)), [rows])
   return (
     <FlashList
+      // No row takes focus, so the list does, for scrolling with a keyboard.
+      tabIndex={0}
       data={rows}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
@@ -69,11 +74,11 @@ export function ImportRowList({ table, children }: ImportRowListProps): ReactNod
       contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 24 }}
       ListHeaderComponent={
         <>
-          <View className="gap-3 pb-5 pt-1">{children}</View>
-          <SectionLabel title={t('importing.previewTitle')} />
+          {children}
           <ColumnLabels table={table} />
         </>
       }
+      ListEmptyComponent={<ListRow position="last" tone="muted" title={emptyMessage} />}
       renderItem={({ item: row, index }) => (
         <PreviewRow
           row={row}

@@ -1,0 +1,77 @@
+import { fireEvent, screen } from '@testing-library/react-native'
+import {
+  createTestServices,
+  pressButton,
+  pressByRole,
+  renderApp,
+  type TestServices,
+} from '../../../test/renderApp'
+import { seedTable } from '../../../test/tableHelpers'
+
+let services: TestServices
+
+beforeEach(async () => {
+  services = createTestServices()
+  const tableId = await seedTable(services, 'Gym bag', ['Towel*', 'Shoes'])
+  await renderApp(services, `/table/${tableId}`)
+})
+
+test('acceptance 7: renamed columns appear in the headers and in a CSV export', async () => {
+  await pressButton('Table menu')
+  await pressButton('Rename columns')
+  await fireEvent.changeText(screen.getByLabelText('Category column'), 'Room')
+  await fireEvent.changeText(screen.getByLabelText('Item column'), 'Task')
+  await pressButton('Save')
+  await pressButton('Export')
+  await pressButton('Share file')
+
+  expect(screen.getByRole('button', { name: 'Sort by Room' })).toBeOnTheScreen()
+  expect(screen.getByRole('button', { name: 'Sort by Task' })).toBeOnTheScreen()
+  expect(services.files.sharedFiles[0]?.text).toMatch(/^\ufeffchecked,Room,Task\r\n/)
+})
+
+test('acceptance 10: a Markdown export has each row and its check', async () => {
+  await pressButton('Export')
+  await pressByRole('radio', 'Markdown')
+  await pressButton('Share file')
+
+  expect(services.files.sharedFiles).toEqual([
+    {
+      name: 'Gym bag-2027-03-01.md',
+      mimeType: 'text/markdown',
+      text: '# Gym bag\n- [x] Towel\n- [ ] Shoes\n',
+    },
+  ])
+})
+
+test('previews the selected format', async () => {
+  await pressButton('Export')
+  await pressByRole('radio', 'Markdown')
+
+  expect(screen.getByText('- [x] Towel')).toBeOnTheScreen()
+})
+
+test('copies CSV without the byte-order mark', async () => {
+  await pressButton('Export')
+  await pressButton('Copy')
+
+  expect(services.files.copiedTexts).toEqual([
+    'checked,Category,Item\r\ntrue,,Towel\r\nfalse,,Shoes\r\n',
+  ])
+})
+
+test('prints the table', async () => {
+  await pressButton('Export')
+  await pressButton('Print')
+
+  expect(services.files.printedDocuments).toEqual([expect.stringMatching(/✓.*Towel.*\n[^✓]*Shoes/)])
+})
+
+test('reports a file that cannot be written', async () => {
+  services.files.failure = new Error('No space left on device')
+
+  await pressButton('Export')
+  await pressButton('Share file')
+
+  expect(screen.getByText(/Couldn’t share the file/)).toBeOnTheScreen()
+})
