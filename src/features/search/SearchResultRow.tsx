@@ -1,4 +1,3 @@
-import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics'
 import { memo, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, Pressable, View } from 'react-native'
@@ -13,6 +12,7 @@ import { useServices } from '@/features/app/services'
 import { setRowsChecked } from '@/features/grid/rowCommands'
 import { useOpenTable } from '@/features/navigation/useOpenTable'
 import { cn } from '@/lib/cn'
+import { playLightHaptic } from '@/platform/haptics'
 import { splitAtMatch } from './splitAtMatch'
 
 /** About how many characters of each cell fit on a small phone. */
@@ -58,7 +58,7 @@ export const SearchResultRow = memo(function SearchResultRow({
   const categoryColor = table.categoryColors.find(([category]) => category === row.category)?.[1]
 
   function toggleCheck(): void {
-    void impactAsync(ImpactFeedbackStyle.Light)
+    playLightHaptic()
     setRowsChecked(services, { tableId: table.id, rowIds: [row.id], checked: !row.checked }).catch(
       reportSaveFailure,
     )

@@ -1,7 +1,8 @@
-import { countMatchingRows } from '@/db/searchRepository'
+import { countMatchingRows, listMatchingRows } from '@/db/searchRepository'
 import { deleteRow, setCellText } from '@/features/grid/rowCommands'
 import { deleteTable, updateTable } from '@/features/tables/tableCommands'
 import { createTestContext, type TestContext } from '../../../test/createTestContext'
+import { explainQueries } from '../../../test/explainQueries'
 import {
   createDailySchedule,
   findRowId,
@@ -116,16 +117,11 @@ describe('searchRows', () => {
   })
 
   test('reads matches in index order, so that a page never sorts all of them', async () => {
-    const queryAll = jest.spyOn(context.database, 'queryAll')
-    await searchRows(context, 'box', FIRST_PAGE_SIZE)
-    const [sql, parameters] = queryAll.mock.lastCall ?? []
-
-    const plan = await context.database.queryAll<{ detail: string }>(
-      `EXPLAIN QUERY PLAN ${sql}`,
-      parameters,
+    const steps = await explainQueries(context.database, () =>
+      listMatchingRows(context.database, 'box', FIRST_PAGE_SIZE),
     )
 
-    expect(plan.map((step) => step.detail)).toEqual([
+    expect(steps).toEqual([
       'SCAN tables USING INDEX tablesByCreationTime',
       'SEARCH matches USING INDEX liveRowsByPosition (tableId=?)',
     ])

@@ -3,6 +3,7 @@ import { deleteRow } from '@/features/grid/rowCommands'
 import { deleteTable } from '@/features/tables/tableCommands'
 import { saveTableAsTemplate } from '@/features/templates/templateCommands'
 import { createTestContext, type TestContext } from '../../../test/createTestContext'
+import { explainQueries } from '../../../test/explainQueries'
 import { createDailySchedule, findRowId, seedTable } from '../../../test/tableHelpers'
 import { listSuggestions } from './suggestionQueries'
 
@@ -132,6 +133,18 @@ describe('in an Item cell', () => {
 
     expect(await listItemActions(tableId, 'qu')).toEqual([
       { kind: 'fill', text: 'Quiche', category: '' },
+    ])
+  })
+
+  test('no query scans the rows of all tables or templates', async () => {
+    const tableId = await seedTable(context, 'Groceries')
+
+    const steps = await explainQueries(context.database, () => listTexts(tableId, 'item', 'm'))
+
+    expect(steps.filter((step) => /checklistRows|templateRows/.test(step))).toEqual([
+      'SEARCH checklistRows USING INDEX liveRowsByPosition (tableId=?)',
+      'SEARCH checklistRows USING INDEX liveRowsByFoldedItem (foldedItem>? AND foldedItem<?)',
+      'SEARCH templateRows USING INDEX templateRowsByFoldedItem (foldedItem>? AND foldedItem<?)',
     ])
   })
 

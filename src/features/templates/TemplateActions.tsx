@@ -1,6 +1,6 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import Pencil from 'lucide-react-native/icons/pencil'
-import Trash from 'lucide-react-native/icons/trash'
+import Trash2 from 'lucide-react-native/icons/trash-2'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Card } from '@/components/ui/Card'
@@ -61,7 +61,7 @@ export function TemplateActions({
             onPress={() => setOpenSheet('rename')}
           />
           <ListRow
-            icon={Trash}
+            icon={Trash2}
             tone="destructive"
             title={t('templates.delete')}
             onPress={() => setOpenSheet('delete')}

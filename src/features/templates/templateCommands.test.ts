@@ -3,6 +3,7 @@ import { addRows } from '@/features/grid/rowCommands'
 import { updateTable } from '@/features/tables/tableCommands'
 import { loadTableContent } from '@/features/tables/tableQueries'
 import { createTestContext, type TestContext } from '../../../test/createTestContext'
+import { expectAtomicFailure } from '../../../test/expectAtomicFailure'
 import { parseRowNotation, readRows, seedTable } from '../../../test/tableHelpers'
 import {
   createTableFromTemplate,
@@ -123,11 +124,6 @@ describe('with a saved template', () => {
     ['renameTemplate', () => renameTemplate(context, templateId, 'Hiking')],
     ['deleteTemplate', () => deleteTemplate(context, templateId)],
   ])('%s changes nothing on a full disk', async (_name, runCommand) => {
-    const expectedTables = context.connection.dumpTables()
-    context.connection.isDiskFull = true
-
-    await expect(runCommand()).rejects.toThrow('disk is full')
-
-    expect(context.connection.dumpTables()).toEqual(expectedTables)
+    await expectAtomicFailure(context, runCommand)
   })
 })
