@@ -1,7 +1,7 @@
 const { withPlugins } = require('expo/config-plugins')
 const withWidgetResetEntries = require('./withWidgetResetEntries')
 
-/** Equals `WIDGET_NAME` in src/platform/widgets/widgetContent.ts. */
+/** Equals `WIDGET_NAME` in src/platform/widgets/widgetIdentifiers.ts. */
 const name = 'ChecklistWidget'
 const displayName = 'Table'
 const description = 'Check off a table’s rows and see how many are left.'
@@ -43,6 +43,7 @@ const androidWidget = {
   minHeight: '110dp',
   targetCellWidth: 4,
   targetCellHeight: 2,
+  previewImage: './assets/widget-preview.png',
   resizeMode: 'horizontal|vertical',
   widgetFeatures: 'reconfigurable',
   // The shortest period that Android allows. It bounds how late a reset shows.

@@ -5,7 +5,7 @@ import { getTableIcon } from '@/domain/tableIcons'
 import type { WidgetRow, WidgetTable } from '@/domain/widgetData'
 import { applyRowOrder, MAX_VISIBLE_ROW_COUNT } from '@/domain/widgetRows'
 import { i18n } from '@/i18n'
-import { APP_URL, getTableUrl } from './widgetContent'
+import { APP_URL, getTableUrl } from './widgetIdentifiers'
 import { WidgetMessage } from './WidgetMessage.android'
 import { WidgetRowButton } from './WidgetRowButton.android'
 import { WidgetText } from './WidgetText.android'
@@ -40,8 +40,10 @@ function TableHeader({ table, width, height, theme }: TableContentProps): JSX.El
   const color = theme.palette[table.color].text
   const icon = String.fromCodePoint(getTableIcon(table.icon).codePoint)
   const isDone = totalCount > 0 && checkedCount === totalCount
-  const progress = isDone ? i18n.t('widgets.content.allDone') : `${checkedCount}/${totalCount}`
-  const fontSize = width >= TWO_COLUMN_MIN_WIDTH ? 16 : 14
+  const isWide = width >= TWO_COLUMN_MIN_WIDTH
+  const progress =
+    isDone && isWide ? i18n.t('widgets.content.allDone') : `${checkedCount}/${totalCount}`
+  const fontSize = isWide ? 16 : 14
   return (
     <FlexWidget
       clickAction="OPEN_URI"

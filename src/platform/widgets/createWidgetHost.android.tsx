@@ -6,8 +6,8 @@ import {
 import { THEMES } from '@/design/themes'
 import type { WidgetTable } from '@/domain/widgetData'
 import { ChecklistWidget } from './ChecklistWidget.android'
-import { WIDGET_NAME } from './widgetContent'
 import type { WidgetHost } from './WidgetHost'
+import { WIDGET_NAME } from './widgetIdentifiers'
 import { readWidgetTableId } from './widgetTableIds.android'
 
 export function createWidgetHost(): WidgetHost {

@@ -3,8 +3,8 @@ import type * as z from 'zod/mini'
 import { widgetTableSchema, widgetTapSchema, type WidgetTap } from '@/domain/widgetData'
 import { ChecklistLayout } from './ChecklistLayout.ios'
 import { createLayoutProps } from './layoutProps'
-import { WIDGET_NAME } from './widgetContent'
 import type { WidgetHost } from './WidgetHost'
+import { WIDGET_NAME } from './widgetIdentifiers'
 
 function getTapKey({ tableId, rowId, timestamp }: WidgetTap): string {
   return `${tableId}/${rowId}/${timestamp}`

@@ -3,7 +3,7 @@ import { getTableIcon } from '@/domain/tableIcons'
 import type { WidgetTable, WidgetTap } from '@/domain/widgetData'
 import { i18n } from '@/i18n'
 import type { widgets } from '@/i18n/en/widgets'
-import { getTableUrl } from './widgetContent'
+import { getTableUrl } from './widgetIdentifiers'
 
 export interface LayoutTable extends WidgetTable {
   symbol: ReturnType<typeof getTableIcon>['sfSymbol'] | 'checkmark.seal.fill'
