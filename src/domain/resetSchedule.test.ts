@@ -30,7 +30,7 @@ describe('the latest and the next slot', () => {
   test.each([
     ['Mon/Wed/Fri', { ...MONDAYS, weekdays: [1, 3, 5] }, ['2027-03-05T05:00', '2027-03-08T05:00']],
     ['monthly on the 31st', MONTH_END, ['2027-02-28T05:00', '2027-03-31T05:00']],
-  ])('on a Sunday between slots: %s', (_title, schedule, expected) => {
+  ])('scenario 9: on a Sunday between slots, %s', (_title, schedule, expected) => {
     expect(getSurroundingSlots(schedule, '2027-03-07T12:00')).toEqual(expected)
   })
 

@@ -9,14 +9,13 @@ import type { TableRecord } from '@/domain/table'
 import { useDateFormatter } from '@/lib/useDateFormatter'
 import { getSingleRunDate } from './runText'
 
-const MAX_BAR_COUNT = 12
-const MAX_BAR_WIDTH = 64
+const BAR_COUNT = 12
 const MIN_BAR_HEIGHT = 4
 const INCOMPLETE_BAR_OPACITY = 0.5
 
 function RunBar({ run, color }: { run: PastRun; color: string }): ReactNode {
   return (
-    <View className="flex-1 justify-end overflow-hidden rounded-md bg-background">
+    <View className="flex-1 justify-end overflow-hidden rounded-md bg-muted">
       {!isMissed(run) && (
         <View
           className="rounded-md"
@@ -32,13 +31,25 @@ function RunBar({ run, color }: { run: PastRun; color: string }): ReactNode {
   )
 }
 
+function UpcomingBar(): ReactNode {
+  return (
+    <View className="flex-1 justify-end">
+      <View className="h-1 rounded-full bg-muted" />
+    </View>
+  )
+}
+
 /** Draws the latest of `runs`, which are newest first, from the oldest to the newest. */
 export function RunChart({ table, runs }: { table: TableRecord; runs: PastRun[] }): ReactNode {
   const { t } = useTranslation()
   const { formatDate } = useDateFormatter()
   const { fill } = useTheme().palette[table.color]
-  const chartRuns = runs.slice(0, MAX_BAR_COUNT).reverse()
-  const labeledRuns = chartRuns.filter((_, index) => index === 0 || index === chartRuns.length - 1)
+  const chartRuns = runs.slice(0, BAR_COUNT).reverse()
+  const upcomingBarCount = BAR_COUNT - chartRuns.length
+  const boundaryDates = chartRuns
+    .filter((_, index) => index === 0 || index === chartRuns.length - 1)
+    .map((run) => formatDate(getSingleRunDate(run, table.schedule.time) ?? run.endDate, 'short'))
+  const axisLabels = upcomingBarCount === 0 ? boundaryDates : [boundaryDates.join(' – ')]
   const label = t('pastRuns.chartLabel', {
     count: chartRuns.length,
     completeCount: chartRuns.filter(isComplete).length,
@@ -46,23 +57,21 @@ export function RunChart({ table, runs }: { table: TableRecord; runs: PastRun[] 
   })
 
   return (
-    <Card accessible role="img" aria-label={label} className="p-4">
-      <View
-        className="w-full gap-2 self-center"
-        style={{ maxWidth: chartRuns.length * MAX_BAR_WIDTH }}
-      >
-        <View className="h-[104px] flex-row gap-2">
-          {chartRuns.map((run) => (
-            <RunBar key={run.endDate} run={run} color={fill} />
-          ))}
-        </View>
-        <View className="flex-row flex-wrap justify-between gap-x-2">
-          {labeledRuns.map((run) => (
-            <Text key={run.endDate} variant="caption">
-              {formatDate(getSingleRunDate(run, table.schedule.time) ?? run.endDate, 'short')}
-            </Text>
-          ))}
-        </View>
+    <Card accessible role="img" aria-label={label} className="gap-2 p-4">
+      <View className="h-[104px] flex-row gap-2">
+        {chartRuns.map((run) => (
+          <RunBar key={run.endDate} run={run} color={fill} />
+        ))}
+        {Array.from({ length: upcomingBarCount }, (_, index) => (
+          <UpcomingBar key={index} />
+        ))}
+      </View>
+      <View className="flex-row justify-between">
+        {axisLabels.map((axisLabel, index) => (
+          <Text key={index} variant="caption">
+            {axisLabel}
+          </Text>
+        ))}
       </View>
     </Card>
   )

@@ -1,0 +1,86 @@
+import { screen } from '@testing-library/react-native'
+import { deleteRow } from '@/features/grid/rowCommands'
+import { deleteTable } from '@/features/tables/tableCommands'
+import { getVisibleRows } from '../../../test/gridHelpers'
+import { createTestServices, pressButton, renderApp } from '../../../test/renderApp'
+import { createDailySchedule, findRowId, readRows, seedTable } from '../../../test/tableHelpers'
+
+async function renderDeletedRow() {
+  const services = createTestServices()
+  const tableId = await seedTable(services, 'Groceries', ['Oat milk', 'Eggs'])
+  await deleteRow(services, { tableId, rowId: await findRowId(services, tableId, 'Oat milk') })
+  await renderApp(services, '/history')
+  return services
+}
+
+test('the empty state leads to the tables', async () => {
+  await renderApp(createTestServices(), '/history')
+
+  await pressButton('Go to your tables')
+
+  expect(await screen.findByText('No tables yet')).toBeOnTheScreen()
+})
+
+test('lists the entries newest first under their days', async () => {
+  const services = createTestServices()
+  await deleteTable(services, await seedTable(services, 'Beach day'))
+  services.clock.setLocalTime('2027-03-03T18:41')
+  await deleteTable(services, await seedTable(services, 'Picnic'))
+  await seedTable(services, 'Daycare bag', ['Hat*'], { schedule: createDailySchedule() })
+  await seedTable(services, 'Gym bag', ['Towel*'], { schedule: createDailySchedule('21:00') })
+  services.clock.setLocalTime('2027-03-04T07:00')
+
+  await renderApp(services, '/history')
+
+  const texts = await screen.findAllByText(/ · |^Today|^Yesterday|^Monday/)
+  expect(texts.map((text) => text.props.children)).toEqual([
+    'Today',
+    'Daycare bag · 05:00',
+    'Yesterday',
+    'Gym bag · 21:00',
+    'Picnic · 18:41',
+    'Monday, March 1',
+    'Beach day · 06:00',
+  ])
+})
+
+test('Restore brings the row back and offers to open its table', async () => {
+  await renderDeletedRow()
+
+  await pressButton('Restore: Deleted “Oat milk”, Groceries')
+  await pressButton('Open')
+
+  expect(getVisibleRows()).toEqual(['Oat milk', 'Eggs'])
+})
+
+test('a restored entry shows Restored in place of its button', async () => {
+  await renderDeletedRow()
+
+  await pressButton(/^Restore:/)
+
+  expect(screen.getByText('Restored')).toBeOnTheScreen()
+  expect(screen.queryByRole('button', { name: /^Restore:/ })).toBeNull()
+})
+
+test('a failed restore is reported and can be tried again', async () => {
+  const { connection } = await renderDeletedRow()
+  connection.isDiskFull = true
+
+  await pressButton(/^Restore:/)
+
+  expect(screen.getByText(/Couldn’t save/)).toBeOnTheScreen()
+  expect(screen.getByRole('button', { name: /^Restore:/ })).toBeEnabled()
+})
+
+test('a deleted table without an entry is restored and stays listed', async () => {
+  const services = createTestServices()
+  const tableId = await seedTable(services, 'Beach day', ['Towel'])
+  await deleteTable(services, tableId)
+  await services.connection.execAsync('DELETE FROM historyEntries')
+  await renderApp(services, '/history')
+
+  await pressButton('Restore: Deleted table, 1 row, Beach day')
+
+  expect(await readRows(services, tableId)).toEqual(['Towel'])
+  expect(screen.getByText('Restored')).toBeOnTheScreen()
+})
