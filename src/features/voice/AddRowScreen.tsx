@@ -7,6 +7,7 @@ import { MAX_NAME_LENGTH } from '@/domain/limits'
 import { toSingleLine, truncateText } from '@/domain/text'
 import { NotFoundScreen } from '@/features/navigation/NotFoundScreen'
 import { IntakeForm } from '@/features/share/IntakeForm'
+import { IntakeLoadingScreen } from '@/features/share/IntakeLoadingScreen'
 import { NothingToAddScreen } from '@/features/share/NothingToAddScreen'
 import { useInputTables } from '@/features/share/useInputTables'
 import { findRequestedTables } from './findRequestedTables'
@@ -24,12 +25,20 @@ export function AddRowScreen(): ReactNode {
   const { table = '', text = '' } = params.data
   const rows = parseSpokenText(text)
   if (rows.length === 0) return <NothingToAddScreen message={t('voice.noText.message')} />
-  if (!tables) return null
+  if (!tables) return <IntakeLoadingScreen />
 
   const tableName = truncateText(toSingleLine(table), MAX_NAME_LENGTH)
   const matches = findRequestedTables(tables, tableName)
   const isAmbiguous = matches.length > 1
   const noticeKey = isAmbiguous ? 'voice.ambiguousTable' : 'voice.tableNotFound'
+  const notice = (
+    <Notice
+      variant={isAmbiguous ? 'info' : 'warning'}
+      title={t(`${noticeKey}.title`)}
+      message={t(`${noticeKey}.message`, { tableName })}
+    />
+  )
+
   return (
     <IntakeForm
       key={`${tableName}\n${text}`}
@@ -39,13 +48,7 @@ export function AddRowScreen(): ReactNode {
       tables={isAmbiguous ? matches : tables}
       initialTable={isAmbiguous ? undefined : matches[0]}
       initialTableName={matches.length === 0 ? tableName : ''}
-      selectionNotice={
-        <Notice
-          variant={isAmbiguous ? 'info' : 'warning'}
-          title={t(`${noticeKey}.title`)}
-          message={t(`${noticeKey}.message`, { tableName })}
-        />
-      }
+      selectionNotice={matches.length !== 1 && notice}
     />
   )
 }

@@ -1,5 +1,6 @@
 export const share = {
   title: 'Add to a table',
+  loading: 'Reading the text…',
   sharedText: 'Shared text',
   editText: 'Edit text',
   tooLongToEdit: 'This text is too long to edit here.',
