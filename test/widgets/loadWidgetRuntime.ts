@@ -1,11 +1,12 @@
 import { execFileSync } from 'node:child_process'
 import { existsSync, readFileSync, renameSync } from 'node:fs'
 import { createContext, runInContext } from 'node:vm'
+import { version as uiVersion } from '@expo/ui/package.json'
 import { version } from 'expo-widgets/package.json'
 import type { FakeClock } from '../FakeClock'
 
 const BUILD_SCRIPT = 'node_modules/expo-widgets/scripts/build-bundle.mjs'
-const BUNDLE_PATH = `node_modules/.cache/expo-widgets/runtime-${version}.js`
+const BUNDLE_PATH = `node_modules/.cache/expo-widgets/runtime-${version}-ui-${uiVersion}.js`
 
 function buildBundle() {
   // The rename keeps a parallel Jest worker from reading a partial file.

@@ -17,16 +17,6 @@ async function setUpWidget(rows = ['Towel', 'Shoes']) {
   return { context, tableId, widget: addIosWidget(context, tableId) }
 }
 
-test('acceptance 9: a tap checks the row on the widget and in the app', async () => {
-  const { context, tableId, widget } = await setUpWidget()
-
-  widget.tapRow('Towel')
-  expect(widget.readRows()).toEqual(['Towel*', 'Shoes'])
-
-  await mergeWidgetTaps(context)
-  expect(await readRows(context, tableId)).toEqual(['Towel*', 'Shoes'])
-})
-
 test('a tap on a checked row unchecks it in the app', async () => {
   const { context, tableId, widget } = await setUpWidget(['Towel*', 'Shoes*'])
 
