@@ -18,7 +18,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
   measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 640 }),
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 0 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 48 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 96, height: 48 }),
 }))
 
 // On Android the picker loads its native dialog modules at import.

@@ -1,9 +1,10 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react'
 import { TextInput, View } from 'react-native'
+import { useSnackbarStore } from '@/components/ui/snackbarStore'
 import { MAX_FONT_SCALE } from '@/components/ui/Text'
 import { useTheme } from '@/design/ThemeProvider'
 import { cn } from '@/lib/cn'
-import { CELL_TEXT_CLASSES, COLUMN_CLASSES } from '../list/columnClasses'
+import { COLUMN_CLASSES, getCellTextClasses } from '../list/columnClasses'
 import { scrollFrameIntoView, type ListRef } from '../list/listGeometry'
 import { RowOverlay } from '../list/RowOverlay'
 import type { EditorState, RowFrame } from '../state/gridState'
@@ -11,6 +12,8 @@ import { useGrid, useGridState } from '../state/useGrid'
 import { CellTextSizer } from './CellTextSizer'
 import { stopEditing } from './editorActions'
 import { useCellInput } from './useCellInput'
+
+const SNACKBAR_CLEARANCE = 72
 
 interface CellEditorProps {
   editor: EditorState
@@ -27,14 +30,18 @@ export function CellEditor({ editor, frame, listRef }: CellEditorProps): ReactNo
   const grid = useGrid()
   const { colors } = useTheme()
   const inputProps = useCellInput(editor)
-  const { viewportHeight, label } = useGridState((state) => ({
+  const { viewportHeight, hasHandle, label } = useGridState((state) => ({
     viewportHeight: state.viewportHeight,
+    hasHandle: state.view.isManualOrder,
     label: state.view.table[`${column}Label`],
   }))
 
+  const coveredHeight = useSnackbarStore((state) => (state.content ? SNACKBAR_CLEARANCE : 0))
+  const visibleHeight = viewportHeight - coveredHeight
+
   // `frame.top` is no dependency: it changes while the user scrolls away and rows get measured.
-  const scrollToCell = useEffectEvent(() => scrollFrameIntoView(listRef, frame, viewportHeight))
-  useEffect(() => scrollToCell(), [frame.rowId, frame.height, viewportHeight, text])
+  const scrollToCell = useEffectEvent(() => scrollFrameIntoView(listRef, frame, visibleHeight))
+  useEffect(() => scrollToCell(), [frame.rowId, frame.height, visibleHeight, text])
 
   return (
     <RowOverlay frame={frame}>
@@ -56,7 +63,10 @@ export function CellEditor({ editor, frame, listRef }: CellEditorProps): ReactNo
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             cursorColor={colors.primary}
             onBlur={() => stopEditing(grid)}
-            className={cn(CELL_TEXT_CLASSES[column], 'absolute inset-0 text-foreground')}
+            className={cn(
+              getCellTextClasses(column, hasHandle),
+              'absolute inset-0 text-foreground',
+            )}
           />
         </View>
         <View className="pointer-events-none absolute inset-0 rounded-md border-2 border-primary" />

@@ -1,6 +1,7 @@
+import { FlashList } from '@shopify/flash-list'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { FlatList } from 'react-native'
+import { View } from 'react-native'
 import { Chip } from '@/components/ui/Chip'
 import { playLightHaptic } from '@/platform/haptics'
 import { stopEditing } from '../editor/editorActions'
@@ -63,27 +64,26 @@ export function FilterBar(): ReactNode {
   }
 
   return (
-    <>
-      <FlatList
+    <View className="min-h-[50px] pb-1.5">
+      <FlashList
         horizontal
         role="radiogroup"
         aria-label={t('grid.filter', { label })}
         data={categories}
         keyExtractor={(category) => category}
         renderItem={({ item }) => (
-          <CategoryChip category={item} onOpenActions={() => openCategorySheet(item)} />
+          <View className="pl-2">
+            <CategoryChip category={item} onOpenActions={() => openCategorySheet(item)} />
+          </View>
         )}
         ListHeaderComponent={AllChip}
-        initialNumToRender={5}
-        windowSize={5}
         keyboardShouldPersistTaps="always"
         showsHorizontalScrollIndicator={false}
-        style={{ flexGrow: 0, flexShrink: 0 }}
-        contentContainerStyle={{ gap: 8, paddingHorizontal: 16, paddingBottom: 6 }}
+        contentContainerStyle={{ paddingHorizontal: 16 }}
       />
       {sheetCategory !== undefined && (
         <CategorySheet category={sheetCategory} onClose={() => setSheetCategory(undefined)} />
       )}
-    </>
+    </View>
   )
 }

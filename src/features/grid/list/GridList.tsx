@@ -51,7 +51,7 @@ export function GridList(): ReactNode {
     ({ view, editor, drag }) => ({
       rowIds: view.visibleRowIds,
       isEditing: editor !== null,
-      isManualOrder: view.table.sortColumn === 'manual',
+      isManualOrder: view.isManualOrder,
       draggedRowId: drag?.frame.rowId,
       pointerOffset: drag?.pointerOffset ?? 0,
     }),

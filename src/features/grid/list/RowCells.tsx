@@ -12,7 +12,7 @@ import { commitCell } from '../editor/commitCell'
 import { editCell } from '../editor/editorActions'
 import { toggleRow } from '../state/rowActions'
 import { useGrid, useGridState } from '../state/useGrid'
-import { CELL_TEXT_CLASSES, COLUMN_CLASSES } from './columnClasses'
+import { COLUMN_CLASSES, getCellTextClasses } from './columnClasses'
 import { getRowActionProps } from './rowAccessibility'
 
 const DragHandle = memo(function DragHandle(): ReactNode {
@@ -36,7 +36,7 @@ export function RowCells({ rowId }: { rowId: string }): ReactNode {
       category = '',
       item = '',
     } = view.rowsById.get(rowId) ?? rowEditor?.row ?? {}
-    const { color, categoryLabel, itemLabel, sortColumn } = view.table
+    const { color, categoryLabel, itemLabel } = view.table
     return {
       checked,
       category,
@@ -47,7 +47,7 @@ export function RowCells({ rowId }: { rowId: string }): ReactNode {
       categoryColor: view.categories.get(category)?.color ?? color,
       editedColumn: rowEditor?.column,
       isMarked: markedRowId === rowId,
-      isMovable: sortColumn === 'manual',
+      isMovable: view.isManualOrder,
       isRecentlyChecked: recentlyCheckedRowIds.includes(rowId),
     }
   })
@@ -108,7 +108,7 @@ export function RowCells({ rowId }: { rowId: string }): ReactNode {
         ) : (
           <Text
             tone={row.checked && !row.isMarked ? 'muted' : 'default'}
-            className={cn(CELL_TEXT_CLASSES.item, row.checked && 'line-through')}
+            className={cn(getCellTextClasses('item', row.isMovable), row.checked && 'line-through')}
           >
             {row.item}
           </Text>

@@ -37,7 +37,7 @@ export function scrollFrameIntoView(
   frame: RowFrame,
   viewportHeight: number,
 ): void {
-  if (viewportHeight === 0) return
+  if (viewportHeight <= 0) return
   const currentOffset = getScrollOffset(listRef)
   const minOffset = frame.top + frame.height - viewportHeight
   const offset = Math.max(minOffset, Math.min(currentOffset, frame.top))

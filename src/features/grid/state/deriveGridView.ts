@@ -96,6 +96,7 @@ export function deriveGridView(input: GridInput, previous?: GridView): GridView 
     table,
     rowsById,
     sortedRows,
+    isManualOrder: table.sortColumn === 'manual',
     categories,
     filterCategory,
     visibleRowIds:

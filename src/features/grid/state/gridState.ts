@@ -42,6 +42,7 @@ export interface GridView extends Progress {
   table: TableRecord
   rowsById: ReadonlyMap<string, Row>
   sortedRows: readonly Row[]
+  isManualOrder: boolean
   visibleRowIds: readonly string[]
   /** How many rows pass the filter but are hidden because they are checked. */
   hiddenRowCount: number
