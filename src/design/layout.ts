@@ -1,6 +1,8 @@
 import { useWindowDimensions } from 'react-native'
 
 const WIDE_LAYOUT_MIN_WIDTH = 768
+/** A phone in landscape is wide enough for the sidebar, but too short to show its list. */
+const WIDE_LAYOUT_MIN_HEIGHT = 480
 const MAX_SIDEBAR_WIDTH = 380
 const MAX_SIDEBAR_FRACTION = 0.44
 
@@ -9,9 +11,9 @@ export function useIsWideLayout(): boolean {
   return useSidebarWidth() > 0
 }
 
-/** Returns 0 in a window that is too narrow for the sidebar. */
+/** Returns 0 in a window that is too small for the sidebar. */
 export function useSidebarWidth(): number {
-  const { width } = useWindowDimensions()
-  if (width < WIDE_LAYOUT_MIN_WIDTH) return 0
+  const { width, height } = useWindowDimensions()
+  if (width < WIDE_LAYOUT_MIN_WIDTH || height < WIDE_LAYOUT_MIN_HEIGHT) return 0
   return Math.min(MAX_SIDEBAR_WIDTH, Math.round(width * MAX_SIDEBAR_FRACTION))
 }

@@ -1,45 +1,47 @@
-import '@/i18n'
-import { act, fireEvent, render, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 import { AccessibilityInfo } from 'react-native'
+import { renderWithOverlays } from '../../../test/renderWithOverlays'
 import { Button } from './Button'
 import { NameSheet } from './NameSheet'
-import { OverlayProvider } from './OverlayProvider'
 import { Sheet } from './Sheet'
 import { showSnackbar } from './snackbarStore'
 import { Text } from './Text'
 
 function ScreenWithSheet({ isOpen = true, onClose = jest.fn() }) {
   return (
-    <OverlayProvider>
+    <>
       <Button label="Add row" onPress={jest.fn()} />
       <Sheet isOpen={isOpen} title="Export" onClose={onClose}>
         <Text>CSV</Text>
       </Sheet>
-    </OverlayProvider>
+    </>
   )
 }
 
 describe('sheet', () => {
   test('hides the screen behind it from screen readers', async () => {
-    await render(<ScreenWithSheet />)
+    await renderWithOverlays(<ScreenWithSheet />)
 
     expect(screen.getByRole('heading', { name: 'Export' })).toBeOnTheScreen()
     expect(screen.queryByRole('button', { name: 'Add row' })).toBeNull()
   })
 
   test('exposes the screen again after closing', async () => {
-    await render(<ScreenWithSheet />)
+    await renderWithOverlays(<ScreenWithSheet />)
 
     await screen.rerender(<ScreenWithSheet isOpen={false} />)
 
     expect(screen.getByRole('button', { name: 'Add row' })).toBeOnTheScreen()
   })
 
-  test.each(['press', 'accessibilityEscape'])('closes on the %s event', async (eventName) => {
+  test.each([
+    ['press', 'Close'],
+    ['accessibilityEscape', 'Export'],
+  ])('closes on the %s event of "%s"', async (eventName, label) => {
     const onClose = jest.fn()
-    await render(<ScreenWithSheet onClose={onClose} />)
+    await renderWithOverlays(<ScreenWithSheet onClose={onClose} />)
 
-    await fireEvent(screen.getByRole('button', { name: 'Close' }), eventName)
+    await fireEvent(screen.getByLabelText(label), eventName)
 
     expect(onClose).toHaveBeenCalledTimes(1)
   })
@@ -48,7 +50,7 @@ describe('sheet', () => {
 describe('name sheet', () => {
   async function submitName(name: string) {
     const onSubmit = jest.fn()
-    await render(
+    await renderWithOverlays(
       <NameSheet
         isOpen
         title="Rename"
@@ -56,7 +58,6 @@ describe('name sheet', () => {
         onSubmit={onSubmit}
         onClose={jest.fn()}
       />,
-      { wrapper: OverlayProvider },
     )
     await fireEvent.changeText(screen.getByLabelText('Name'), name)
     await fireEvent.press(screen.getByRole('button', { name: 'Save' }))
@@ -80,7 +81,7 @@ describe('name sheet', () => {
 describe('snackbar', () => {
   beforeEach(async () => {
     jest.useFakeTimers()
-    await render(<ScreenWithSheet isOpen={false} />)
+    await renderWithOverlays(<ScreenWithSheet isOpen={false} />)
   })
   afterEach(() => jest.useRealTimers())
 

@@ -1,7 +1,6 @@
-import '@/i18n'
-import { act, render } from '@testing-library/react-native'
+import { act } from '@testing-library/react-native'
 import { DeviceEventEmitter } from 'react-native'
-import { OverlayProvider } from './OverlayProvider'
+import { renderWithOverlays } from '../../../test/renderWithOverlays'
 import { Sheet } from './Sheet'
 import { Text } from './Text'
 
@@ -10,11 +9,10 @@ test.each([
   ['ignores a closed sheet', false, 0],
 ])('the back button %s', async (_description, isOpen, expectedCallCount) => {
   const onClose = jest.fn()
-  await render(
+  await renderWithOverlays(
     <Sheet isOpen={isOpen} title="Export" onClose={onClose}>
       <Text>CSV</Text>
     </Sheet>,
-    { wrapper: OverlayProvider },
   )
 
   await act(() => DeviceEventEmitter.emit('hardwareBackPress'))

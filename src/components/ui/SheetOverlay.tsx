@@ -1,27 +1,28 @@
 import X from 'lucide-react-native/icons/x'
-import type { ReactNode } from 'react'
+import { useEffect, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native'
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 import Animated, {
   Easing,
-  FadeIn,
   FadeOut,
   interpolate,
-  SlideInDown,
   SlideOutDown,
   useAnimatedStyle,
+  useSharedValue,
+  withTiming,
 } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { BottomInset } from './BottomInset'
+import { DoubleTapGuard } from './DoubleTapGuard'
 import { IconButton } from './IconButton'
+import { SheetScrollView } from './SheetScrollView'
 import { Text } from './Text'
 import { useSheetDrag } from './useSheetDrag'
 
 // Reanimated skips these animations when the system's Reduce Motion setting is on.
-const BACKDROP_ENTERING = FadeIn.duration(250)
+const ENTRANCE_TIMING = { duration: 250, easing: Easing.out(Easing.cubic) }
 const BACKDROP_EXITING = FadeOut.duration(250)
-const PANEL_ENTERING = SlideInDown.duration(250).easing(Easing.bezier(0.1, 0.8, 0.2, 1))
 const PANEL_EXITING = SlideOutDown.duration(250)
 const BACKDROP_FADE_DISTANCE = 480
 
@@ -45,28 +46,26 @@ export function SheetOverlay({
   const { t } = useTranslation()
   const { top } = useSafeAreaInsets()
   const closeSheet = (): void => onClose()
-  const { gesture, dragDistance } = useSheetDrag(closeSheet)
-  const panelStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragDistance.get() }] }))
+  const translateY = useSharedValue(useWindowDimensions().height)
+  const dragOptions = { translateY, onDismiss: closeSheet }
+  const gesture = useSheetDrag(dragOptions)
+  const panelStyle = useAnimatedStyle(() => ({ transform: [{ translateY: translateY.get() }] }))
   const backdropStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(dragDistance.get(), [0, BACKDROP_FADE_DISTANCE], [1, 0], 'clamp'),
+    opacity: interpolate(translateY.get(), [0, BACKDROP_FADE_DISTANCE], [1, 0], 'clamp'),
   }))
+
+  useEffect(() => {
+    translateY.set(withTiming(0, ENTRANCE_TIMING))
+  }, [translateY])
 
   return (
     <>
-      <Animated.View
-        entering={BACKDROP_ENTERING}
-        exiting={BACKDROP_EXITING}
-        style={StyleSheet.absoluteFill}
-      >
+      <Animated.View exiting={BACKDROP_EXITING} style={StyleSheet.absoluteFill}>
         <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
           <View className="flex-1 bg-backdrop" />
         </Animated.View>
       </Animated.View>
-      <Animated.View
-        entering={PANEL_ENTERING}
-        exiting={PANEL_EXITING}
-        style={StyleSheet.absoluteFill}
-      >
+      <Animated.View exiting={PANEL_EXITING} style={StyleSheet.absoluteFill}>
         <Animated.View
           style={[
             StyleSheet.absoluteFill,
@@ -106,14 +105,7 @@ export function SheetOverlay({
               </View>
             </GestureDetector>
             {isScrollable ? (
-              <ScrollView
-                alwaysBounceVertical={false}
-                keyboardShouldPersistTaps="handled"
-                className="grow-0"
-                contentContainerClassName="gap-3 px-4 pb-3"
-              >
-                {children}
-              </ScrollView>
+              <SheetScrollView {...dragOptions}>{children}</SheetScrollView>
             ) : (
               <View className="h-[440px] shrink">{children}</View>
             )}
@@ -122,6 +114,7 @@ export function SheetOverlay({
           </View>
         </Animated.View>
       </Animated.View>
+      <DoubleTapGuard />
     </>
   )
 }

@@ -11,7 +11,7 @@ interface TabScreenProps extends ScreenBodyProps {
 export function TabScreen({ title, accessory, ...bodyProps }: TabScreenProps): ReactNode {
   return (
     <Screen>
-      <ReadableColumn className="mt-1.5 min-h-[52px] flex-row flex-wrap items-center justify-between gap-x-3 pl-5 pr-4">
+      <ReadableColumn className="mt-1.5 min-h-[52px] flex-row flex-wrap content-center items-center justify-between gap-x-3 pl-5 pr-4">
         <Text role="heading" variant="screenTitle" maxFontSizeMultiplier={1.5}>
           {title}
         </Text>

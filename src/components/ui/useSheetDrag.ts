@@ -1,31 +1,33 @@
 import { usePanGesture, type PanGesture } from 'react-native-gesture-handler'
-import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated'
+import { withTiming, type SharedValue } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 
 const DISMISS_DISTANCE = 96
 const DISMISS_VELOCITY = 800
 
-interface SheetDrag {
-  gesture: PanGesture
-  dragDistance: SharedValue<number>
+export interface SheetDragOptions {
+  translateY: SharedValue<number>
+  onDismiss: () => void
 }
 
 /** Tracks a downward drag, and calls `onDismiss` when it ends far or fast enough. */
-export function useSheetDrag(onDismiss: () => void): SheetDrag {
-  const dragDistance = useSharedValue(0)
-  const gesture = usePanGesture({
+export function useSheetDrag(
+  { translateY, onDismiss }: SheetDragOptions,
+  isEnabled = true,
+): PanGesture {
+  return usePanGesture({
+    enabled: isEnabled,
     activeOffsetY: 8,
     onUpdate: (event) => {
       'worklet'
-      dragDistance.set(Math.max(0, event.translationY))
+      translateY.set(Math.max(0, event.translationY))
     },
     onDeactivate: (event) => {
       'worklet'
       const isPastThreshold =
         event.translationY > DISMISS_DISTANCE || event.velocityY > DISMISS_VELOCITY
       if (isPastThreshold && !event.canceled) scheduleOnRN(onDismiss)
-      else dragDistance.set(withTiming(0, { duration: 150 }))
+      else translateY.set(withTiming(0, { duration: 150 }))
     },
   })
-  return { gesture, dragDistance }
 }

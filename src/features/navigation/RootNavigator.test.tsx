@@ -97,6 +97,25 @@ describe('on a tablet', () => {
 
     expect(screen.getByLabelText('Table name')).toHaveDisplayValue('Lisbon')
   })
+
+  test('resizing to one pane keeps the name in the rename sheet', async () => {
+    await fireEvent(screen.getByRole('button', { name: /^Groceries/ }), 'longPress')
+    await pressButton('Rename')
+    await fireEvent.changeText(screen.getByLabelText('Name'), 'Market')
+
+    await setWindowWidth(600)
+    await flushPendingWork()
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Market')
+  })
+
+  test('deleting the open table from the sidebar closes it', async () => {
+    await fireEvent(screen.getByRole('button', { name: /^Gym bag,/ }), 'longPress')
+
+    await pressButton('Delete table')
+
+    expect(await screen.findByRole('heading', { name: 'Pick a table' })).toBeOnTheScreen()
+  })
 })
 
 describe('after a failure', () => {

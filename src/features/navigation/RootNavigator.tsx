@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { useIsWideLayout } from '@/design/layout'
 import { useTheme } from '@/design/ThemeProvider'
+import { TableActionsProvider } from '@/features/tables/TableActionsProvider'
 import { Sidebar } from './Sidebar'
 
 const FORM_ROUTES = [
@@ -33,17 +34,19 @@ export function RootNavigator(): ReactNode {
   }
 
   return (
-    <View className="flex-1 flex-row">
-      {isWideLayout && <Sidebar />}
-      <SafeAreaProvider style={{ overflow: 'hidden' }}>
-        <Stack
-          screenOptions={({ route }) => ({
-            headerShown: false,
-            contentStyle: { backgroundColor: colors.background },
-            animation: getAnimation(route.name),
-          })}
-        />
-      </SafeAreaProvider>
-    </View>
+    <TableActionsProvider>
+      <View className="flex-1 flex-row">
+        {isWideLayout && <Sidebar />}
+        <SafeAreaProvider style={{ overflow: 'hidden' }}>
+          <Stack
+            screenOptions={({ route }) => ({
+              headerShown: false,
+              contentStyle: { backgroundColor: colors.background },
+              animation: getAnimation(route.name),
+            })}
+          />
+        </SafeAreaProvider>
+      </View>
+    </TableActionsProvider>
   )
 }

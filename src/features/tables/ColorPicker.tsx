@@ -5,8 +5,8 @@ import { useTheme } from '@/design/ThemeProvider'
 import { PALETTE_COLORS, type PaletteColor } from '@/domain/palette'
 import { cn } from '@/lib/cn'
 
-/** Eight 44 pt targets, plus the screen's margins and the card's borders. */
-const SINGLE_ROW_MIN_WIDTH = 386
+/** Eight swatches, 42 pt apart, plus the screen's margins and the card's borders. */
+const SINGLE_ROW_MIN_WIDTH = 372
 
 interface ColorPickerProps {
   value: PaletteColor
@@ -32,7 +32,7 @@ export function ColorPicker({ value, onChange }: ColorPickerProps): ReactNode {
           onPress={() => onChange(color)}
           className={cn(
             'h-11 items-center justify-center active:opacity-60',
-            isSingleRow ? 'w-11' : 'w-[24%]',
+            isSingleRow ? '-mx-px w-11' : 'w-[24%]',
           )}
         >
           <View

@@ -1,14 +1,12 @@
-import { useLocalSearchParams } from 'expo-router'
-import { useCallback, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FormScreen } from '@/components/ui/FormScreen'
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard'
-import { findLiveTable } from '@/db/tableRepository'
 import type { TableRecord } from '@/domain/table'
-import { useServices, type Services } from '@/features/app/services'
+import { useServices } from '@/features/app/services'
 import { useCommand } from '@/features/app/useCommand'
-import { useLiveQuery } from '@/features/app/useLiveQuery'
-import { NotFoundScreen } from '@/features/navigation/NotFoundScreen'
+import { TableRemovedScreen } from '@/features/grid/TableRemovedScreen'
+import { useRouteTable } from '@/features/reset/useRouteTable'
 import { navigateBack } from '@/lib/navigateBack'
 import { updateTable } from './tableCommands'
 import { TableFormFields } from './TableFormFields'
@@ -43,9 +41,7 @@ function EditTableForm({ table }: { table: TableRecord }): ReactNode {
 }
 
 export function EditTableScreen(): ReactNode {
-  const { tableId } = useLocalSearchParams<{ tableId: string }>()
-  const query = useCallback(({ database }: Services) => findLiveTable(database, tableId), [tableId])
-  const table = useLiveQuery(query, { changeTypes: ['table'] })
+  const table = useRouteTable()
   if (table === undefined) return null
-  return table ? <EditTableForm table={table} /> : <NotFoundScreen />
+  return table ? <EditTableForm table={table} /> : <TableRemovedScreen />
 }

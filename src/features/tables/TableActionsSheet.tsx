@@ -1,4 +1,4 @@
-import { router } from 'expo-router'
+import { router, useGlobalSearchParams } from 'expo-router'
 import Copy from 'lucide-react-native/icons/copy'
 import LayoutTemplate from 'lucide-react-native/icons/layout-template'
 import Pencil from 'lucide-react-native/icons/pencil'
@@ -24,22 +24,17 @@ import { useDeleteTable } from './useDeleteTable'
 
 interface TableActionsSheetProps {
   table: TableRecord
-  /** Whether the table is open beside the list. */
-  isSelected: boolean
   onClose: () => void
 }
 
-export function TableActionsSheet({
-  table,
-  isSelected,
-  onClose,
-}: TableActionsSheetProps): ReactNode {
+export function TableActionsSheet({ table, onClose }: TableActionsSheetProps): ReactNode {
   const { t } = useTranslation()
   const services = useServices()
   const { runTask } = useCommand()
   const openTable = useOpenTable()
   const deleteTable = useDeleteTable()
   const saveAsTemplate = useSaveAsTemplate()
+  const { tableId: openTableId } = useGlobalSearchParams<{ tableId?: string }>()
   const [isRenaming, setIsRenaming] = useState(false)
 
   /** A failure leaves the sheet open, with any typed name. */
@@ -61,7 +56,7 @@ export function TableActionsSheet({
 
   async function deleteAndDeselect(): Promise<void> {
     await deleteTable(table)
-    if (isSelected) router.dismissTo('/')
+    if (table.id === openTableId) router.dismissTo('/')
   }
 
   if (isRenaming) {

@@ -5,12 +5,13 @@ import { ProgressRing } from '@/components/ui/ProgressRing'
 import { TableIcon } from '@/components/ui/TableIcon'
 import { Text } from '@/components/ui/Text'
 import type { TableSummary } from '@/db/tableSummaryRepository'
+import { useSidebarWidth } from '@/design/layout'
 import { ScheduleBadge } from '@/features/reset/ScheduleBadge'
 import { useScheduleSummary } from '@/features/reset/useScheduleSummary'
 import { cn } from '@/lib/cn'
 
-/** From this font scale, the count moves under the ring to leave the name enough width. */
-const STACKED_COUNT_FONT_SCALE = 1.3
+/** In a narrower list, the count moves under the ring. Larger text raises this width. */
+const INLINE_COUNT_MIN_WIDTH = 350
 
 interface TableCardProps {
   summary: TableSummary
@@ -27,7 +28,9 @@ export function TableCard({
 }: TableCardProps): ReactNode {
   const { t } = useTranslation()
   const { table, previewItems, checkedCount, totalCount } = summary
-  const isCountStacked = useWindowDimensions().fontScale >= STACKED_COUNT_FONT_SCALE
+  const { width, fontScale } = useWindowDimensions()
+  const listWidth = useSidebarWidth() || width
+  const isCountStacked = listWidth < INLINE_COUNT_MIN_WIDTH * fontScale
   const hasSchedule = table.schedule.mode !== 'off'
   const scheduleSummary = useScheduleSummary(table.schedule)
   const labelParts = [table.name, t('common.progress', { checkedCount, totalCount })]
@@ -66,7 +69,7 @@ export function TableCard({
           tone="muted"
           isTabular
           maxFontSizeMultiplier={1.5}
-          className="font-medium text-[15px]"
+          className={cn('font-medium', isCountStacked ? 'text-sm' : 'text-[15px]')}
         >
           {`${checkedCount}/${totalCount}`}
         </Text>

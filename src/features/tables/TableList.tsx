@@ -1,12 +1,12 @@
 import { FlashList } from '@shopify/flash-list'
 import { impactAsync } from 'expo-haptics'
-import { useState, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import type { TableSummary } from '@/db/tableSummaryRepository'
 import { useOpenTable } from '@/features/navigation/useOpenTable'
 import { NEW_TABLE_BUTTON_OFFSET, NewTableButton } from './NewTableButton'
 import { SearchButton } from './SearchButton'
-import { TableActionsSheet } from './TableActionsSheet'
+import { useShowTableActions } from './TableActionsProvider'
 import { TableCard } from './TableCard'
 
 interface TableListProps {
@@ -16,12 +16,11 @@ interface TableListProps {
 
 export function TableList({ summaries, selectedTableId }: TableListProps): ReactNode {
   const openTable = useOpenTable()
-  const [actionsTableId, setActionsTableId] = useState<string | null>(null)
-  const actionsTable = summaries.find(({ table }) => table.id === actionsTableId)?.table
+  const showTableActions = useShowTableActions()
 
-  function showActions(tableId: string): void {
+  function handleLongPress({ table }: TableSummary): void {
     void impactAsync()
-    setActionsTableId(tableId)
+    showTableActions(table)
   }
 
   return (
@@ -39,18 +38,11 @@ export function TableList({ summaries, selectedTableId }: TableListProps): React
             summary={summary}
             isSelected={summary.table.id === selectedTableId}
             onPress={() => openTable(summary.table.id)}
-            onLongPress={() => showActions(summary.table.id)}
+            onLongPress={() => handleLongPress(summary)}
           />
         )}
       />
       <NewTableButton />
-      {actionsTable && (
-        <TableActionsSheet
-          table={actionsTable}
-          isSelected={actionsTable.id === selectedTableId}
-          onClose={() => setActionsTableId(null)}
-        />
-      )}
     </View>
   )
 }

@@ -15,7 +15,7 @@ export const app = {
   },
   notFound: {
     title: 'Nothing here',
-    message: 'This link doesn’t lead anywhere in Retick.',
+    message: 'Retick has no page for this link. It may be mistyped or out of date.',
     action: 'Go to Tables',
   },
 } as const
