@@ -1,6 +1,6 @@
 import { CloudDriveError, type CloudDrive, type DriveFile } from '@/platform/cloudDrive/CloudDrive'
 
-export type FakeDriveMode = 'online' | 'offline' | 'refuse'
+type FakeDriveMode = 'online' | 'offline' | 'refuse'
 
 type DriveOperation = keyof CloudDrive
 

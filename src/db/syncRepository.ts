@@ -13,7 +13,7 @@ export interface SyncFileRecord {
   tableRevision: number | null
 }
 
-export interface CorruptSyncFile {
+interface CorruptSyncFile {
   tableId: string
   text: string
   createdAt: Timestamp
@@ -40,6 +40,10 @@ export function removeSyncFileRecordsExcept(
     'DELETE FROM syncFiles WHERE fileId NOT IN (SELECT value FROM json_each(?))',
     [JSON.stringify(fileIds)],
   )
+}
+
+export function clearSyncFileVersions(transaction: Transaction): Promise<void> {
+  return transaction.execute('UPDATE syncFiles SET fileVersion = NULL')
 }
 
 /** Returns the revision of every table, deleted ones included, by table id. */

@@ -14,7 +14,7 @@ const HEADER_PATTERN = /^\{"format":"retick-sync","version":[1-9]\d*,"tableId":"
 
 const headerSchema = z.object({ format: z.literal(FORMAT), version: z.int(), tableId: z.string() })
 
-export type ParsedSyncFile =
+type ParsedSyncFile =
   | { kind: 'valid'; content: TableDocument }
   | { kind: 'newerVersion'; tableId: string }
   /** `tableId` is null if the text has no readable header, as in a file of another app. */

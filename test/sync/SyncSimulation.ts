@@ -12,7 +12,7 @@ import {
 import { chooseItem, USER_ACTIONS } from './userActions'
 import { WriteLog } from './WriteLog'
 
-export interface Step {
+interface Step {
   type: keyof typeof STEPS
   deviceIndex: number
   actionName: string

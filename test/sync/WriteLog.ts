@@ -3,7 +3,7 @@ import { TABLE_FIELDS, type TableDocument } from '@/domain/table'
 
 const RETENTION_MS = 30 * 24 * 60 * 60 * 1000
 
-export interface FieldWrite {
+interface FieldWrite {
   tableId: string
   recordId: string
   field: string

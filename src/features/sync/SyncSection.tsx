@@ -77,7 +77,7 @@ export function SyncSection(): ReactNode {
             icon={RefreshCw}
             tone="primary"
             title={t('sync.syncNow')}
-            trailing={isSyncing && <Spinner />}
+            action={isSyncing && <Spinner />}
             disabled={isSyncing}
             onPress={() => runTask(requestFullSync)}
           />

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import { readSettings } from '@/db/settingsRepository'
-import { removeSyncFileRecordsExcept } from '@/db/syncRepository'
+import { clearSyncFileVersions } from '@/db/syncRepository'
 import { updateSettings } from '@/features/app/updateSettings'
 import { enableSync, syncTables, type SyncContext } from './syncCommands'
 import type { SyncErrorCode, SyncProgress } from './syncRun'
@@ -56,7 +56,7 @@ export function createSyncStore(context: SyncContext): SyncStore {
       progress: null,
       requestSync,
       async requestFullSync() {
-        await database.runTransaction((transaction) => removeSyncFileRecordsExcept(transaction, []))
+        await database.runTransaction(clearSyncFileVersions)
         void requestSync()
       },
       async turnSyncOn() {

@@ -2,8 +2,8 @@ export const sync = {
   title: 'Sync',
   switchLabel: { iCloud: 'Sync with iCloud Drive', directory: 'Sync with a cloud folder' },
   off: {
-    iCloud: 'Keep your tables the same on all your devices',
-    directory: 'Choose the same folder on each of your devices',
+    iCloud: 'Your tables on all your devices',
+    directory: 'Pick the same folder on each device',
   },
   syncing: 'Syncing…',
   progress: {
@@ -24,8 +24,7 @@ export const sync = {
   errors: {
     refused: 'Sign in to your cloud account in system settings',
     offline: 'You’re offline. Your changes are saved here and will sync when you reconnect.',
-    unreachable:
-      'Your cloud drive isn’t responding or is full. Your changes are saved here and will sync later.',
+    unreachable: 'Your cloud drive isn’t responding or is full. Your changes will sync later.',
     notDownloaded: 'Some tables are still downloading from your cloud drive.',
     newerVersion: 'A table was saved by a newer version of Retick. Update the app to sync it.',
     corruptFile: 'A table’s sync file is damaged. Open Retick on your other device to repair it.',
