@@ -7,6 +7,7 @@ import type { CommandContext } from '@/features/app/commandContext'
 
 /** A table as a destination for shared or spoken text. */
 export interface InputTable extends TableRecord {
+  rowCount: number
   remainingRowCount: number
   isDefault: boolean
 }
@@ -20,6 +21,7 @@ export async function listInputTables({ database, clock }: CommandContext): Prom
   )
   return summaries.map(({ table, totalCount }) => ({
     ...table,
+    rowCount: totalCount,
     // A merge can take a table past the limit.
     remainingRowCount: Math.max(0, MAX_ROW_COUNT - totalCount),
     isDefault: table === defaultTable,

@@ -1,6 +1,7 @@
 import { parseRows } from '@/domain/parseRows'
 import { createNumberedItems } from '../../../test/createNumberedItems'
 import { createTestContext } from '../../../test/createTestContext'
+import { expectAtomicFailure } from '../../../test/expectAtomicFailure'
 import { findRowId, readRows, seedTable } from '../../../test/tableHelpers'
 import { addSharedRows } from './shareCommands'
 
@@ -45,11 +46,8 @@ test('stores the first 500 characters of a 5 MB line', async () => {
 
 test('a failed write to a new table leaves the database unchanged', async () => {
   const { context } = await setUpGroceries()
-  const expectedDump = context.connection.dumpTables()
-  context.connection.isDiskFull = true
 
-  const result = addSharedRows(context, { name: 'Trip' }, parseRows('Passport'))
-
-  await expect(result).rejects.toThrow('disk is full')
-  expect(context.connection.dumpTables()).toEqual(expectedDump)
+  await expectAtomicFailure(context, () =>
+    addSharedRows(context, { name: 'Trip' }, parseRows('Passport')),
+  )
 })

@@ -1,8 +1,7 @@
 import { findTablesByName } from '@/domain/findTablesByName'
-import type { VoiceTable } from '@/platform/voice/VoiceAssistant'
 
 /** Returns the tables that a request can mean. A blank `spokenName` means the default table. */
-export function findRequestedTables<Table extends VoiceTable>(
+export function findRequestedTables<Table extends { name: string; isDefault: boolean }>(
   tables: readonly Table[],
   spokenName: string,
 ): Table[] {

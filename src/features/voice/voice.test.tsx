@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native'
+import { deleteTable } from '@/features/tables/tableCommands'
 import {
   createTestServices,
   flushPendingWork,
@@ -49,6 +50,16 @@ describe('a queued request', () => {
     expect(await readRows(services, tableId)).toEqual(['Milk'])
   })
 
+  test('is reported when its table was deleted', async () => {
+    const { services, tableId, request } = await setUpTables()
+    services.voiceAssistant.queueRequest(request)
+    await deleteTable(services, tableId)
+
+    await renderApp(services)
+
+    expect(await screen.findByText(/^“Groceries” was full or deleted/)).toBeOnTheScreen()
+  })
+
   test('is retried on return to the foreground after a failed write', async () => {
     const { services, tableId, request } = await setUpTables()
     await renderApp(services)
@@ -94,6 +105,15 @@ describe('the add-row link', () => {
       expect(await readRows(services, tableId)).toEqual([text])
     },
   )
+
+  test('returns to Tables on Cancel after it launched the app', async () => {
+    const { services } = await setUpTables()
+    await renderApp(services, '/add-row?text=milk')
+
+    await pressButton('Cancel')
+
+    expect(await screen.findByRole('heading', { name: 'Tables' })).toBeOnTheScreen()
+  })
 
   test('selects the default table when it names none', async () => {
     await openLink('retick://add-row?text=milk')

@@ -143,8 +143,8 @@ describe('publishVoiceTables', () => {
     await publishVoiceTables(context)
 
     expect(voiceAssistant.publishedTables).toMatchObject([
-      { name: 'Groceries', remainingRowCount: 1999, isDefault: false },
-      { name: 'Gym bag', remainingRowCount: 2000, isDefault: true },
+      { name: 'Groceries', subtitle: '1 row', remainingRowCount: 1999, isDefault: false },
+      { name: 'Gym bag', subtitle: '0 rows', remainingRowCount: 2000, isDefault: true },
     ])
   })
 

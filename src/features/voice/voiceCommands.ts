@@ -8,6 +8,7 @@ import { listInputTables } from '@/features/share/listInputTables'
 import { insertTable } from '@/features/tables/tableCommands'
 import { mergeWidgetTaps } from '@/features/widgets/mergeWidgetTaps'
 import type { WidgetContext } from '@/features/widgets/widgetContext'
+import { i18n } from '@/i18n'
 import type { VoiceAssistant, VoiceRequest } from '@/platform/voice/VoiceAssistant'
 import { parseSpokenText } from './parseSpokenText'
 
@@ -59,5 +60,11 @@ export async function storePendingVoiceRequests(context: VoiceContext): Promise<
 }
 
 export async function publishVoiceTables(context: VoiceContext): Promise<void> {
-  await context.voiceAssistant.publishTables(await listInputTables(context))
+  const tables = await listInputTables(context)
+  await context.voiceAssistant.publishTables(
+    tables.map((table) => ({
+      ...table,
+      subtitle: i18n.t('common.rowCount', { count: table.rowCount }),
+    })),
+  )
 }

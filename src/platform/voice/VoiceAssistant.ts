@@ -2,6 +2,8 @@
 export interface VoiceTable {
   id: string
   name: string
+  /** Tells tables with the same name apart when the assistant asks which is meant. */
+  subtitle: string
   remainingRowCount: number
   isDefault: boolean
 }

@@ -29,11 +29,16 @@ test('publishes a table with the string metadata that Swift reads', async () => 
   setQueuedParams([])
 
   await nativeVoiceAssistant.publishTables([
-    { id: 't1', name: 'Groceries', remainingRowCount: 12, isDefault: true },
+    { id: 't1', name: 'Groceries', subtitle: '1,988 rows', remainingRowCount: 12, isDefault: true },
   ])
 
   expect(AppIntents.setEntityCatalogAsync).toHaveBeenLastCalledWith('table', [
-    { id: 't1', title: 'Groceries', metadata: { remainingRowCount: '12', isDefault: 'true' } },
+    {
+      id: 't1',
+      title: 'Groceries',
+      subtitle: '1,988 rows',
+      metadata: { remainingRowCount: '12', isDefault: 'true' },
+    },
   ])
 })
 

@@ -17,6 +17,7 @@ function toEntity(table: VoiceTable): AppIntents.AppIntentEntity {
   return {
     id: table.id,
     title: table.name,
+    subtitle: table.subtitle,
     metadata: {
       remainingRowCount: String(table.remainingRowCount),
       isDefault: String(table.isDefault),
