@@ -32,15 +32,16 @@ test('lists the entries newest first under their days', async () => {
 
   await renderApp(services, '/history')
 
-  const texts = await screen.findAllByText(/ · |^Today|^Yesterday|^Monday/)
-  expect(texts.map((text) => text.props.children)).toEqual([
+  const cells = await screen.findAllByRole(/heading|group/)
+  expect(cells.map(({ props }) => props['aria-label'] ?? props.children)).toEqual([
+    'History',
     'Today',
-    'Daycare bag · 05:00',
+    'Reset 1 check, Daycare bag, 05:00',
     'Yesterday',
-    'Gym bag · 21:00',
-    'Picnic · 18:41',
+    'Reset 1 check, Gym bag, 21:00',
+    'Deleted table, Picnic, 18:41',
     'Monday, March 1',
-    'Beach day · 06:00',
+    'Deleted table, Beach day, 06:00',
   ])
 })
 

@@ -43,5 +43,6 @@ export function formatDayHeading(
   const ageInDays = differenceInCalendarDays(toCalendarDay(localTime), toCalendarDay(date))
   if (ageInDays === 0) return i18n.t('history.today')
   if (ageInDays === 1) return i18n.t('history.yesterday')
-  return formatter.formatDate(date, ageInDays < DAYS_PER_YEAR ? 'longWithWeekday' : 'shortWithYear')
+  const isYearAmbiguous = Math.abs(ageInDays) >= DAYS_PER_YEAR
+  return formatter.formatDate(date, isYearAmbiguous ? 'shortWithYear' : 'longWithWeekday')
 }

@@ -13,7 +13,6 @@ export const history = {
     deleteRow: 'Deleted “{{text}}”',
     deleteEmptyRow: 'Deleted an empty row',
   },
-  subtitle: '{{name}} · {{time}}',
   restore: 'Restore',
   restoreLabel: 'Restore: {{title}}, {{name}}',
   restored: 'Restored',

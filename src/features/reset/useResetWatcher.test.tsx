@@ -1,20 +1,20 @@
-import { mockAndroidDialogDateChange } from '@react-native-community/datetimepicker/jest'
-import { act, fireEvent, screen } from '@testing-library/react-native'
-import { Platform } from 'react-native'
-import { findTable } from '@/db/tableRepository'
-import { getVisibleRows, pressMenuItem, renderTable } from '../../../test/gridHelpers'
+import { act, screen } from '@testing-library/react-native'
+import { hideSnackbar } from '@/components/ui/snackbarStore'
+import { restoreTable } from '@/features/history/historyCommands'
+import { deleteTable } from '@/features/tables/tableCommands'
+import { getVisibleRows, renderTable } from '../../../test/gridHelpers'
 import {
+  createTestServices,
   flushPendingWork,
   pressButton,
   pressByRole,
   relaunchApp,
+  renderApp,
   setAppState,
   type TestServices,
 } from '../../../test/renderApp'
 import { createDailySchedule, readRows, seedTable } from '../../../test/tableHelpers'
 import { refreshTables } from './refreshTables'
-
-jest.unmock('@react-native-community/datetimepicker')
 
 async function moveClockTo({ clock }: TestServices, localTime: string) {
   await act(() => clock.setLocalTime(localTime))
@@ -56,11 +56,9 @@ describe('a daily reset at 06:00 of three checked rows', () => {
   test('acceptance 6: Undo checks the three rows again', async () => {
     const { services } = await renderCheckedTable()
     await foregroundAfterSlot(services)
-    await pressButton('Back')
 
     await pressButton('Undo')
 
-    await pressButton(/^Groceries/)
     expect(getVisibleRows()).toEqual(['Milk*', 'Eggs*', 'Bread*'])
   })
 
@@ -97,7 +95,6 @@ describe('a daily reset at 06:00 of three checked rows', () => {
     const gymId = await act(() =>
       seedTable(services, 'Gym bag', ['Towel*'], { schedule: createDailySchedule('07:00') }),
     )
-    await pressButton('Back')
     await setAppState('background')
     await moveClockTo(services, '2027-03-02T06:30')
     await act(() => refreshTables(services))
@@ -119,87 +116,29 @@ describe('a daily reset at 06:00 of three checked rows', () => {
     expect(screen.getByText(/Couldn’t save/)).toBeOnTheScreen()
     expect(getVisibleRows()).toEqual(['Milk', 'Eggs', 'Bread'])
   })
+
+  test('reports a full disk only once while it stays full', async () => {
+    const { services } = await renderCheckedTable()
+    services.connection.isDiskFull = true
+    await foregroundAfterSlot(services)
+    await act(hideSnackbar)
+
+    await moveClockTo(services, '2027-03-02T06:02')
+
+    expect(screen.queryByText(/Couldn’t save/)).toBeNull()
+  })
 })
 
-describe('the Auto reset screen', () => {
-  async function openAutoReset(mode: string) {
-    const { services, tableId } = await renderTable(['Milk'])
-    await pressMenuItem('Auto reset, Off')
-    await pressByRole('radio', mode)
-    return {
-      services,
-      readSchedule: async () => (await findTable(services.database, tableId)).schedule,
-    }
-  }
-
-  async function pickTime(time: string) {
-    const date = new Date(`2000-01-01T${time}Z`)
-    if (Platform.OS === 'ios') {
-      await fireEvent(screen.getByLabelText('Reset time'), 'change', {
-        nativeEvent: { timestamp: date.getTime() },
-      })
-    } else {
-      mockAndroidDialogDateChange(date)
-      await pressButton('Reset time, 05:00')
-    }
-  }
-
-  test('saves the chosen weekdays and time', async () => {
-    const { readSchedule } = await openAutoReset('Weekly')
-    await pressByRole('checkbox', 'Friday')
-    await pressByRole('checkbox', 'Wednesday')
-    await pickTime('21:30')
-
-    await pressButton('Save')
-
-    expect(await readSchedule()).toMatchObject({
-      mode: 'weekly',
-      weekdays: [1, 3, 5],
-      time: '21:30',
-    })
+test('a reset that another command records is announced at once', async () => {
+  const services = createTestServices()
+  const tableId = await seedTable(services, 'Gym bag', ['Towel*'], {
+    schedule: createDailySchedule(),
   })
+  await deleteTable(services, tableId)
+  services.clock.setLocalTime('2027-03-02T09:00')
+  await renderApp(services)
 
-  test('shows the next reset before saving', async () => {
-    await openAutoReset('Monthly')
+  await act(() => restoreTable(services, tableId))
 
-    await pressByRole('radio', '31st')
-
-    expect(screen.getByText('Mar 31 at 05:00')).toBeOnTheScreen()
-  })
-
-  test('returns to the table, which shows the next reset', async () => {
-    await openAutoReset('Daily')
-
-    await pressButton('Save')
-
-    expect(await screen.findByText('Tomorrow 05:00')).toBeOnTheScreen()
-  })
-
-  test('requires a weekday in weekly mode', async () => {
-    await openAutoReset('Weekly')
-
-    await pressByRole('checkbox', 'Monday')
-
-    expect(screen.getByRole('alert')).toHaveTextContent('Choose at least one day')
-    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled()
-  })
-
-  test('discards the changes after Cancel is confirmed', async () => {
-    const { readSchedule } = await openAutoReset('Daily')
-
-    await pressButton('Cancel')
-    await pressButton('Discard')
-
-    expect(await readSchedule()).toMatchObject({ mode: 'off' })
-  })
-
-  test('keeps the choices when saving fails', async () => {
-    const { services } = await openAutoReset('Daily')
-    services.connection.isDiskFull = true
-
-    await pressButton('Save')
-
-    expect(screen.getByText(/Couldn’t save/)).toBeOnTheScreen()
-    expect(screen.getByRole('radio', { name: 'Daily' })).toBeChecked()
-  })
+  expect(await screen.findByText('“Gym bag” was reset')).toBeOnTheScreen()
 })
