@@ -5,7 +5,7 @@ import type { Queryable } from './database'
  * Bounds the time of a query, since writes queue behind it. If more rows share a prefix, only the
  * alphabetically first are ranked, and a longer prefix reaches the others.
  */
-const MAX_SCANNED_ROW_COUNT = 2000
+const MAX_SCANNED_ROW_COUNT = 500
 
 interface SuggestionFilter {
   tableId: string

@@ -6,7 +6,7 @@ export const search = {
   },
   noMatches: {
     title: 'No matches',
-    message: 'Check the spelling, or try part of a word.',
+    message: 'Check the spelling, or try fewer letters.',
   },
   summary: '{{matches}} in {{tables}}',
   partialSummary: 'More than {{count, number}} matches',
