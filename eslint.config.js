@@ -12,6 +12,7 @@ function createZone(target, from) {
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'ios', 'android', 'screenshots', 'test-results']),
   expoConfig,
+  { settings: { 'import/internal-regex': '^@/' } },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx}'],

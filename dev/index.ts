@@ -14,8 +14,9 @@ if (Platform.OS === 'web') keepInputFocus()
 const services = createDevServices()
 
 // The fake store account is in memory. Without this, a reload would look like a refund.
-void readSettings(services.database).then(({ adFree }) => {
-  if (adFree) services.billing.status = 'owned'
+// The app itself reports a database that fails to open.
+void Promise.allSettled([readSettings(services.database)]).then(([result]) => {
+  if (result.status === 'fulfilled' && result.value.adFree) services.billing.status = 'owned'
 })
 
 installDevConsole(services)

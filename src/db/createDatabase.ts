@@ -24,6 +24,8 @@ export function createDatabase(openConnection: () => Promise<SqlConnection>): Da
     const connection = await openConnection()
     await migrateDatabase(connection, MIGRATIONS)
     await connection.execAsync('PRAGMA journal_mode = WAL')
+    // A negative size is in KiB. Search scans every row, and 20,000 rows take about 10 MB.
+    await connection.execAsync('PRAGMA cache_size = -16000')
     migratedConnection = connection
     return connection
   }

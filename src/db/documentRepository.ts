@@ -1,10 +1,10 @@
+import type { RowRecord } from '@/domain/row'
 import {
   toSyncedTable,
   type LocalTableState,
   type TableDocument,
   type TableRecord,
 } from '@/domain/table'
-import type { RowRecord } from '@/domain/row'
 import type { Queryable, Transaction } from './database'
 import { listRowRecords, removeRowRecords } from './rowRepository'
 import { saveTable } from './tableRepository'

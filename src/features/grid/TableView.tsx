@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { BottomInset } from '@/components/ui/BottomInset'
 import { Screen } from '@/components/ui/Screen'
 import { EditorToolbar } from './editor/EditorToolbar'
@@ -13,15 +13,21 @@ import { GridBody } from './list/GridBody'
 import { TableSheets } from './sheets/TableSheets'
 import { useGridState } from './state/useGrid'
 
+/** In a shorter window, the keyboard leaves room for either the filter bar or the rows. */
+const MIN_HEIGHT_FOR_FILTER_BAR = 700
+
 export function TableView(): ReactNode {
   const isEditing = useGridState((state) => state.editor !== null)
+  const isShortWindow = useWindowDimensions().height < MIN_HEIGHT_FOR_FILTER_BAR
+  const hasRows = useGridState((state) => state.view.totalCount > 0)
+  const hasFilterBar = isEditing ? !isShortWindow : hasRows
   const undo = useTableUndo()
   useEditorLifecycle()
 
   return (
     <Screen>
       <TableHeader undo={undo} />
-      <FilterBar />
+      {hasFilterBar && <FilterBar />}
       <UnsavedTextNotice />
       <ColumnHeader />
       <View className="flex-1 bg-card">

@@ -134,7 +134,7 @@ test('the footer counts the rows that the menu hides', async () => {
   await renderTable(['Milk*', 'Bread*', 'Eggs'])
 
   await pressButton('Table menu')
-  await fireEvent(screen.getByRole('switch', { name: 'Hide checked rows' }), 'valueChange', true)
+  await fireEvent.press(screen.getByText('Hide checked rows'))
   await pressButton('Close')
 
   expect(screen.getByText('2 checked')).toBeOnTheScreen()

@@ -41,7 +41,7 @@ describe('a table of 2,000 rows', () => {
 
     await changeCellText('Changed')
     await scrollGridTo(500 * 48)
-    expect(getVisibleRows()).toContain('Row 501')
+    await screen.findByLabelText('Row 501')
     await pressButton('Done')
 
     expect(await readRows(services, tableId)).toEqual(createItems(2000).with(39, 'Changed'))

@@ -9,7 +9,6 @@ import { scrollFrameIntoView, type ListRef } from '../list/listGeometry'
 import { RowOverlay } from '../list/RowOverlay'
 import type { EditorState, RowFrame } from '../state/gridState'
 import { useGrid, useGridState } from '../state/useGrid'
-import { CellTextSizer } from './CellTextSizer'
 import { stopEditing } from './editorActions'
 import { useCellInput } from './useCellInput'
 
@@ -48,27 +47,21 @@ export function CellEditor({ editor, frame, listRef }: CellEditorProps): ReactNo
       <View className={cn(COLUMN_CLASSES.checked, 'pointer-events-none')} />
       {column === 'item' && <View className={cn(COLUMN_CLASSES.category, 'pointer-events-none')} />}
       <View className={cn(COLUMN_CLASSES[column], 'bg-card')}>
-        <View>
-          <CellTextSizer column={column} />
-          <TextInput
-            {...inputProps}
-            autoFocus
-            multiline
-            disableFullscreenUI
-            aria-label={label}
-            submitBehavior="submit"
-            returnKeyType="next"
-            scrollEnabled={false}
-            textAlignVertical="top"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-            cursorColor={colors.primary}
-            onBlur={() => stopEditing(grid)}
-            className={cn(
-              getCellTextClasses(column, hasHandle),
-              'absolute inset-0 text-foreground',
-            )}
-          />
-        </View>
+        <TextInput
+          {...inputProps}
+          autoFocus
+          multiline
+          disableFullscreenUI
+          aria-label={label}
+          submitBehavior="submit"
+          returnKeyType="next"
+          scrollEnabled={false}
+          textAlignVertical="top"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          cursorColor={colors.primary}
+          onBlur={() => stopEditing(grid)}
+          className={cn(getCellTextClasses(column, hasHandle), 'absolute inset-0 text-foreground')}
+        />
         <View className="pointer-events-none absolute inset-0 rounded-md border-2 border-primary" />
       </View>
     </RowOverlay>

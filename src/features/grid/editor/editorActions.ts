@@ -28,15 +28,18 @@ export function editCell(grid: Grid, rowId: string, column: TextColumn): void {
   else if (editor) openEditor(grid, editor.row, column, editor.isDraftRow)
 }
 
+/** Tells the user if the table is at the row limit, and returns whether it is. */
+export function reportFullTable({ store }: Grid): boolean {
+  const isFull = store.getState().view.totalCount >= MAX_ROW_COUNT
+  if (isFull) showSnackbar({ message: i18n.t('common.rowLimitReached') })
+  return isFull
+}
+
 /** Opens an empty row after the last one. It is stored only once it has text. */
 export function editDraftRow(grid: Grid, column: TextColumn = 'item'): void {
   commitCell(grid)
-  const { totalCount, filterCategory } = grid.store.getState().view
-  if (totalCount >= MAX_ROW_COUNT) {
-    stopEditing(grid)
-    showSnackbar({ message: i18n.t('common.rowLimitReached') })
-    return
-  }
+  if (reportFullTable(grid)) return stopEditing(grid)
+  const { filterCategory } = grid.store.getState().view
   const row = {
     id: grid.context.generateId(),
     position: 0,

@@ -6,7 +6,7 @@ import { truncateText } from '@/domain/text'
 import { i18n } from '@/i18n'
 import type { Grid } from '../state/grid'
 import { reportShortenedText } from './commitCell'
-import { moveEditor, stopEditing, switchColumn } from './editorActions'
+import { moveEditor, reportFullTable, stopEditing, switchColumn } from './editorActions'
 import { classifyTextChange, type TextChange } from './textChange'
 
 /** Text may exceed its limit by this much until it is committed, so that an IME can compose. */
@@ -32,6 +32,7 @@ function requestPaste(grid: Grid, text: string): void {
   }))
   if (rows.length === 0) return showSnackbar({ message: i18n.t('grid.nothingToPaste') })
   stopEditing(grid)
+  if (reportFullTable(grid)) return
   grid.store.setState({ pendingPaste: { rows, afterRowId: editor?.row.id } })
 }
 

@@ -4,8 +4,8 @@ import Undo2 from 'lucide-react-native/icons/undo-2'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { IconButton } from '@/components/ui/IconButton'
-import { openSheet } from '../state/viewActions'
 import { useGrid } from '../state/useGrid'
+import { openSheet } from '../state/viewActions'
 import type { TableUndo } from './useTableUndo'
 
 interface HeaderActionsProps {

@@ -17,10 +17,7 @@ import { getRowActionProps } from './rowAccessibility'
 
 const DragHandle = memo(function DragHandle(): ReactNode {
   return (
-    <View
-      testID="drag-handle"
-      className="absolute inset-y-0 right-0 w-10 items-center justify-center"
-    >
+    <View testID="drag-handle" className="absolute inset-y-0 right-0 w-10 items-center pt-[15px]">
       <Icon icon={GripVertical} tone="muted" size={18} />
     </View>
   )
@@ -73,7 +70,7 @@ export function RowCells({ rowId }: { rowId: string }): ReactNode {
         aria-label={row.category ? `${spokenItem}, ${row.category}` : spokenItem}
         accessibilityHint={row.isMarked ? i18n.t('grid.searchResult') : undefined}
         onPress={handleToggle}
-        className={cn(COLUMN_CLASSES.checked, 'active:bg-muted')}
+        className={cn(COLUMN_CLASSES.checked, 'justify-start pt-3 active:bg-muted')}
       >
         <Checkbox isChecked={row.checked} color={row.color} isAnimated={row.isRecentlyChecked} />
       </Pressable>
@@ -81,7 +78,7 @@ export function RowCells({ rowId }: { rowId: string }): ReactNode {
         role="button"
         aria-label={`${row.categoryLabel}: ${row.category || i18n.t('grid.emptyCell')}`}
         onPress={() => editCell(grid, rowId, 'category')}
-        className={cn(COLUMN_CLASSES.category, 'active:bg-muted')}
+        className={cn(COLUMN_CLASSES.category, 'justify-start active:bg-muted')}
       >
         {row.editedColumn === 'category' ? (
           <CellTextSizer column="category" />
@@ -91,7 +88,7 @@ export function RowCells({ rowId }: { rowId: string }): ReactNode {
               isMultiline
               label={row.category}
               color={row.categoryColor}
-              className="mx-1.5 my-2.5"
+              className="mx-1.5 mb-[11px] mt-3"
             />
           )
         )}
@@ -101,7 +98,7 @@ export function RowCells({ rowId }: { rowId: string }): ReactNode {
         role="button"
         aria-label={`${row.itemLabel}: ${spokenItem}`}
         onPress={() => editCell(grid, rowId, 'item')}
-        className={cn(COLUMN_CLASSES.item, 'active:bg-muted')}
+        className={cn(COLUMN_CLASSES.item, 'justify-start active:bg-muted')}
       >
         {row.editedColumn === 'item' ? (
           <CellTextSizer column="item" />

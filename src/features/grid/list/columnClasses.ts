@@ -11,6 +11,6 @@ export const HANDLE_WIDTH = 44
 
 /** The type and insets of a cell's text. They are the same while it is edited, so nothing moves. */
 export function getCellTextClasses(column: TextColumn, hasHandle: boolean): string {
-  if (column === 'category') return 'px-3.5 py-[13px] font-medium text-sm'
-  return `py-[11px] pl-3 font-normal text-base ${hasHandle ? 'pr-9' : 'pr-3'}`
+  if (column === 'category') return 'px-3.5 pb-3.5 pt-[15px] font-medium text-sm'
+  return `pb-3 pt-[13px] pl-3 font-normal text-base ${hasHandle ? 'pr-9' : 'pr-3'}`
 }

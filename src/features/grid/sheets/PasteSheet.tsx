@@ -32,7 +32,6 @@ export function PasteSheet({ rows, afterRowId }: PasteSheetProps): ReactNode {
 
   const action = {
     label: t('grid.paste.confirm', { count: Math.min(rows.length, remainingRowCount) }),
-    disabled: remainingRowCount === 0,
     isLoading: isRunning,
     onPress: () => runTask(confirmPaste),
   }
