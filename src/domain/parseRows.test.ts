@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import pasteCases from '../../test/fixtures/pasteCases.json'
 import { parseRows } from './parseRows'
 

@@ -2,8 +2,8 @@ import { countFilledCells, getFilledColumns, joinCells, type CellGrid } from './
 import { getCheckValueRatio, parseCheckCell } from './formats/checkColumn'
 import { isKnownHeader } from './formats/gridHeader'
 import { parseListItem } from './formats/listMarkers'
-import type { RowContent } from './row'
 import { splitPastedText } from './formats/splitPastedText'
+import type { RowContent } from './row'
 
 /** Word processors put a tab after the number of a list item. */
 const STEP_NUMBER = /^\(?(?:\d{1,4}(?:\.\d{1,4}){0,3}|[a-z]|[ivx]{2,4})[.)]$/i

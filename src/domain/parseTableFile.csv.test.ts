@@ -36,6 +36,7 @@ describe('parseTableFile with CSV', () => {
     ['row numbers', '#,Done,Category,Item\n1,x,Dairy,Milk\n2,,Bakery,Rolls'],
     ['spaces around quoted cells', 'true, "Dairy" , "Milk"\nfalse, "Bakery", Rolls '],
     ['a repeated header', 'Done,Type,Item\nx,Dairy,Milk\nDone,Type,Item\n,Bakery,Rolls'],
+    ['a line of dashes', 'Done,Category,Item\n-,---,-\nx,Dairy,Milk\n,Bakery,Rolls'],
     ['a total line', 'Done,Category,Item\nx,Dairy,Milk\n,Bakery,Rolls\nTotal,,2'],
     ['a code fence', '```csv\ntrue,Dairy,Milk\nfalse,Bakery,Rolls\n```'],
   ])('reads a file with %s', (_, text) => {

@@ -1,4 +1,3 @@
-import { DEFAULT_TABLE_VALUES } from './table'
 import { FileError } from './formats/FileError'
 import { getExtension, getTableName } from './formats/fileName'
 import { normalizeText } from './formats/normalizeText'
@@ -9,6 +8,7 @@ import { findHeaderDelimiter, splitCsv } from './formats/splitCsv'
 import type { FileContent } from './formats/tableContent'
 import { MAX_LABEL_LENGTH, MAX_NAME_LENGTH } from './limits'
 import { parseRows } from './parseRows'
+import { DEFAULT_TABLE_VALUES } from './table'
 import { toSingleLine, truncateText } from './text'
 
 export interface ParsedTable extends FileContent {

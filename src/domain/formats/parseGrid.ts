@@ -9,6 +9,7 @@ import { findHeaderIndex } from './gridHeader'
 import { parseListItem } from './listMarkers'
 import type { FileContent } from './tableContent'
 
+const SEPARATOR_LINE = /^-*$/
 const TOTAL_LINE = /^(?:grand )?totals?:? [\d.,$€£ ]+$/i
 const MAX_EXCERPT_LENGTH = 40
 
@@ -63,7 +64,7 @@ export function parseGridBody(header: string[], lines: CellGrid): FileContent {
 
 /** Reads spreadsheet cells, without the lines above the header and a final total. */
 export function parseGrid(grid: CellGrid): FileContent {
-  const lines = removePreamble(grid).filter((cells) => countFilledCells(cells) > 0)
+  const lines = removePreamble(grid).filter((cells) => !SEPARATOR_LINE.test(cells.join('')))
   if (TOTAL_LINE.test(joinCells(lines.at(-1) ?? []))) lines.pop()
   const headerIndex = findHeaderIndex(lines)
   return parseGridBody(lines[headerIndex] ?? [], lines.slice(headerIndex + 1))

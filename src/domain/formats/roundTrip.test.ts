@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { MAX_CELL_LENGTHS, MAX_LABEL_LENGTH, MAX_NAME_LENGTH } from '../limits'
 import { parseTableFile } from '../parseTableFile'
 import type { RowContent } from '../row'

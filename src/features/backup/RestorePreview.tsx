@@ -83,6 +83,7 @@ export function RestorePreview({ plan }: { plan: RestorePlan }): ReactNode {
       }
     >
       <FlashList
+        tabIndex={0}
         data={items}
         contentContainerStyle={{ paddingHorizontal: 16, paddingTop: 4, paddingBottom: 24 }}
         ListHeaderComponent={

@@ -5,6 +5,7 @@ import { toSyncedTable } from '@/domain/table'
 import { recordResets, setSchedule } from '@/features/reset/resetCommands'
 import { deleteTable, updateTable } from '@/features/tables/tableCommands'
 import { createTestContext, type TestContext } from '../../../test/createTestContext'
+import { expectAtomicFailure } from '../../../test/expectAtomicFailure'
 import backupVersion1 from '../../../test/fixtures/backupVersion1.json'
 import { seedInspection } from '../../../test/seedInspection'
 import {
@@ -87,12 +88,8 @@ describe('on a fresh install', () => {
 
   test('changes nothing if the disk is full', async () => {
     const plan = await planRestore(freshDevice, backupText)
-    const expected = freshDevice.connection.dumpTables()
-    freshDevice.connection.isDiskFull = true
 
-    await expect(restoreBackup(freshDevice, plan)).rejects.toThrow('disk is full')
-
-    expect(freshDevice.connection.dumpTables()).toEqual(expected)
+    await expectAtomicFailure(freshDevice, () => restoreBackup(freshDevice, plan))
   })
 })
 

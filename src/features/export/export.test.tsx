@@ -1,19 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native'
-import {
-  createTestServices,
-  pressButton,
-  pressByRole,
-  renderApp,
-  type TestServices,
-} from '../../../test/renderApp'
-import { seedTable } from '../../../test/tableHelpers'
+import { renderTable } from '../../../test/gridHelpers'
+import { pressButton, pressByRole, type TestServices } from '../../../test/renderApp'
 
 let services: TestServices
 
 beforeEach(async () => {
-  services = createTestServices()
-  const tableId = await seedTable(services, 'Gym bag', ['Towel*', 'Shoes'])
-  await renderApp(services, `/table/${tableId}`)
+  services = (await renderTable(['Towel*', 'Shoes'], { name: 'Gym bag' })).services
 })
 
 test('acceptance 7: renamed columns appear in the headers and in a CSV export', async () => {

@@ -13,8 +13,21 @@ type ImportState =
 
 function formatError(error: unknown): string {
   if (!(error instanceof FileError)) return i18n.t('importing.problems.unavailable')
-  const values: Record<string, string | number> = error.problem
-  return i18n.t(`importing.problems.${error.problem.code}`, values)
+  const { problem } = error
+  switch (problem.code) {
+    case 'tooLarge':
+      return i18n.t('importing.problems.tooLarge', problem)
+    case 'unsupportedType':
+      return i18n.t('importing.problems.unsupportedType', problem)
+    case 'unbalancedQuote':
+      return i18n.t('importing.problems.unbalancedQuote', problem)
+    case 'unknownCheckValue':
+      return i18n.t('importing.problems.unknownCheckValue', problem)
+    case 'invalidField':
+      return i18n.t('importing.problems.invalidField', problem)
+    default:
+      return i18n.t(`importing.problems.${problem.code}`)
+  }
 }
 
 /** Picks and reads a file. Canceling the picker keeps the current state. */
