@@ -18,7 +18,7 @@ const getSurfaceClasses = cva('flex-row items-center justify-center gap-2', {
       text: '',
     },
     size: {
-      large: 'min-h-[50px] grow rounded-[14px] px-4 py-2',
+      large: 'min-h-[50px] rounded-[14px] px-4 py-2',
       small: 'min-h-[34px] rounded-full px-3.5 py-1',
     },
   },

@@ -32,7 +32,7 @@ export function SegmentedControl<Value extends string>({
           >
             <View
               className={cn(
-                'grow items-center justify-center rounded-[9px] p-1',
+                'min-h-[38px] items-center justify-center rounded-[9px] p-1',
                 isSelected && 'bg-selected-segment',
               )}
             >

@@ -1,5 +1,5 @@
 import { Portal } from '@rn-primitives/portal'
-import { useEffect, useId, type ReactNode } from 'react'
+import { useEffect, useEffectEvent, useId, type ReactNode } from 'react'
 import { Keyboard } from 'react-native'
 import { SheetOverlay, type SheetOverlayProps } from './SheetOverlay'
 import { registerOpenSheet } from './sheetStore'
@@ -15,12 +15,13 @@ export interface SheetProps extends SheetOverlayProps {
  */
 export function Sheet({ isOpen, ...overlayProps }: SheetProps): ReactNode {
   const portalName = useId()
+  const closeSheet = useEffectEvent(overlayProps.onClose)
   useAndroidBack(overlayProps.onClose, isOpen)
 
   useEffect(() => {
     if (!isOpen) return
     Keyboard.dismiss()
-    return registerOpenSheet()
+    return registerOpenSheet(() => closeSheet())
   }, [isOpen])
 
   if (!isOpen) return null

@@ -46,6 +46,15 @@ describe('on a phone', () => {
     expect(await screen.findByRole('button', { name: 'Gym bag, 1 of 2 checked' })).toBeOnTheScreen()
   })
 
+  test('a link closes the sheet of the previous screen', async () => {
+    await launchApp(390)
+    await fireEvent(await screen.findByRole('button', { name: /^Gym bag/ }), 'longPress')
+
+    await act(() => router.navigate('/new-table'))
+
+    expect(await screen.findByRole('heading', { name: 'New table' })).toBeOnTheScreen()
+  })
+
   test('an unknown route leads back to Tables', async () => {
     await launchApp(390, '/unknown')
 

@@ -1,8 +1,9 @@
-import { Stack } from 'expo-router'
-import type { ReactNode } from 'react'
+import { Stack, usePathname } from 'expo-router'
+import { useEffect, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { useReducedMotion } from 'react-native-reanimated'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
+import { closeOpenSheets } from '@/components/ui/sheetStore'
 import { useIsWideLayout } from '@/design/layout'
 import { useTheme } from '@/design/ThemeProvider'
 import { TableActionsProvider } from '@/features/tables/TableActionsProvider'
@@ -25,6 +26,10 @@ export function RootNavigator(): ReactNode {
   const { colors } = useTheme()
   const isWideLayout = useIsWideLayout()
   const isMotionReduced = useReducedMotion()
+  const pathname = usePathname()
+
+  // A link or a share can open a screen while a sheet of the previous screen would cover it.
+  useEffect(() => closeOpenSheets, [pathname])
 
   function getAnimation(routeName: string): 'default' | 'fade' | 'none' | 'slide_from_bottom' {
     if (isWideLayout && routeName === 'table/[tableId]') return 'none'
