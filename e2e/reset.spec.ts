@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test'
 import { expect, test } from './fixtures'
-import { expectRows, openNewTable, reloadApp, startTouchDrag, tapButton } from './gridPage'
+import { expectRows, openNewTable, reloadApp, tapButton } from './gridPage'
+import { startTouchDrag } from './touchInput'
 
 test.beforeEach(async ({ page }) => {
   await openNewTable(page, ['Horn', 'Oil'])

@@ -62,7 +62,9 @@ export function HistoryRow({ item, position, formatter, onRestore }: HistoryRowP
             <Text variant="caption" numberOfLines={1} className="shrink">
               {name}
             </Text>
-            <Text variant="caption">· {time}</Text>
+            <Text variant="caption" numberOfLines={1} className="shrink-0">
+              · {time}
+            </Text>
           </View>
         </View>
       </View>

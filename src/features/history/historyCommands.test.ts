@@ -1,4 +1,6 @@
+import { runCommand } from '@/features/app/commandContext'
 import { clearChecks, setCellText } from '@/features/grid/rowCommands'
+import { writeRows } from '@/features/grid/writeRows'
 import { deleteTable, updateTable } from '@/features/tables/tableCommands'
 import { expectAtomicFailure } from '../../../test/expectAtomicFailure'
 import { seedDailyTable } from '../../../test/seedDailyTable'
@@ -125,6 +127,19 @@ describe('restoring a deletion', () => {
       'Deleted table, 1 row (restored)',
       'Deleted “x” (restored)',
     ])
+  })
+
+  test('shows a row that became live without its entry as restored', async () => {
+    const { context, tableId, ...bag } = await seedDailyTable()
+    const rowIds = [await findRowId(context, tableId, 'x')]
+    await bag.deleteItem('x')
+    const table = await bag.readTable()
+
+    await runCommand(context, (scope) =>
+      writeRows(scope, table, rowIds, () => ({ deletedAt: null })),
+    )
+
+    expect(await bag.readHistory()).toEqual(['Deleted “x” (restored)'])
   })
 
   test('records the reset that became due while the table was deleted', async () => {

@@ -3,7 +3,7 @@ import type { Schedule } from '@/domain/resetSchedule'
 import { deleteTable } from '@/features/tables/tableCommands'
 import { expectAtomicFailure } from '../../../test/expectAtomicFailure'
 import { seedDailyTable } from '../../../test/seedDailyTable'
-import { createDailySchedule, findRowId } from '../../../test/tableHelpers'
+import { createDailySchedule, findRowId, seedTable } from '../../../test/tableHelpers'
 import { recordResets, setSchedule } from './resetCommands'
 
 async function seedCheckedTable() {
@@ -68,6 +68,17 @@ describe('recording a reset', () => {
     await bag.checkItemsAt('2027-03-02T07:00', 'x')
 
     expect(await bag.readHistory()).toEqual(['Reset 1 check'])
+  })
+
+  test('orders the entries of several tables by their slots', async () => {
+    const bag = await seedCheckedTable()
+    await seedTable(bag.context, 'Gym bag', ['a*', 'b*'], {
+      schedule: createDailySchedule('21:00'),
+    })
+
+    await bag.openAppAt('2027-03-02T06:00')
+
+    expect(await bag.readHistory()).toEqual(['Reset 1 check', 'Reset 2 checks'])
   })
 
   test('skips a deleted table', async () => {
