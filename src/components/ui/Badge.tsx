@@ -6,7 +6,7 @@ import { Icon } from './Icon'
 import { Text } from './Text'
 
 const getBadgeClasses = cva(
-  'max-w-full shrink flex-row items-center gap-1 self-start rounded-full px-2 py-[3px]',
+  'max-w-full shrink flex-row items-center gap-1 self-start rounded-xl px-2 py-[3px]',
   {
     variants: { tone: { accent: 'bg-accent-tint', primary: 'bg-primary-tint', muted: 'bg-muted' } },
   },
@@ -22,7 +22,7 @@ export function Badge({ label, icon, tone = 'accent' }: BadgeProps): ReactNode {
   return (
     <View className={getBadgeClasses({ tone })}>
       {icon && <Icon icon={icon} tone={tone} size={12} strokeWidth={2.5} />}
-      <Text tone={tone} numberOfLines={1} className="shrink font-semibold text-xs">
+      <Text tone={tone} numberOfLines={2} className="shrink font-semibold text-xs">
         {label}
       </Text>
     </View>

@@ -38,6 +38,8 @@ export function OptionTile({
     >
       <Icon icon={icon} tone={tone} size={22} />
       <Text
+        // A third of the narrowest screen fits no larger word.
+        maxFontSizeMultiplier={1.3}
         tone={tone}
         className={cn('text-center text-sm', isSelected ? 'font-semibold' : 'font-medium')}
       >

@@ -20,6 +20,7 @@ interface PreviewRowProps {
   row: RowContent
   color?: PaletteColor
   categoryColor?: PaletteColor
+  hasCategoryColumn?: boolean
   position?: ListPosition
 }
 
@@ -28,6 +29,7 @@ export function PreviewRow({
   row,
   color,
   categoryColor = 'slate',
+  hasCategoryColumn = true,
   position,
 }: PreviewRowProps): ReactNode {
   return (
@@ -35,10 +37,12 @@ export function PreviewRow({
       <View className="w-[50px] items-center justify-center">
         <Checkbox isChecked={row.checked} color={color} />
       </View>
-      <View className="w-[31%] justify-center border-x border-border px-2.5">
-        {row.category !== '' && <CategoryTag label={row.category} color={categoryColor} />}
-      </View>
-      <View className="flex-1 justify-center px-3 py-2">
+      {hasCategoryColumn && (
+        <View className="w-[31%] min-w-[100px] justify-center border-l border-border px-2.5">
+          {row.category !== '' && <CategoryTag label={row.category} color={categoryColor} />}
+        </View>
+      )}
+      <View className="flex-1 justify-center border-l border-border px-3 py-2">
         <Text numberOfLines={2} className={cn(row.checked && 'text-muted-foreground line-through')}>
           {row.item}
         </Text>
@@ -74,6 +78,7 @@ export function RowPreview({
     ...categoryColors.map(([category]) => category),
     ...visibleRows.map((row) => row.category),
   ]
+  const hasCategories = visibleRows.some((row) => row.category !== '')
   const colorsByCategory = assignCategoryColors(categories, categoryColors)
 
   return (
@@ -81,6 +86,7 @@ export function RowPreview({
       {visibleRows.map((row, index) => (
         <PreviewRow
           key={index}
+          hasCategoryColumn={hasCategories}
           row={row}
           color={color}
           categoryColor={colorsByCategory.get(row.category)}

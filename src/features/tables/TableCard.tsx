@@ -54,7 +54,7 @@ export function TableCard({
     >
       <TableIcon icon={table.icon} color={table.color} />
       <View className="flex-1 gap-[3px]">
-        <Text variant="cardTitle" numberOfLines={2}>
+        <Text variant="cardTitle" maxFontSizeMultiplier={1.7} numberOfLines={2}>
           {table.name}
         </Text>
         {hasSchedule && <ScheduleBadge schedule={table.schedule} />}
