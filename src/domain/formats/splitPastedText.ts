@@ -4,7 +4,7 @@ import { normalizeText } from './normalizeText'
 
 interface ScannedCell {
   value: string
-  /** The index of the tab or line feed after the cell. */
+  /** The index of the tab or line feed after the cell, or the length of the text. */
   endIndex: number
 }
 
@@ -17,7 +17,7 @@ function scanQuotedCell(text: string, startIndex: number): ScannedCell | null {
   while (quoteIndex !== -1 && text[quoteIndex + 1] === '"') {
     quoteIndex = text.indexOf('"', quoteIndex + 2)
   }
-  if (quoteIndex === -1 || !/[\t\n]/.test(text.charAt(quoteIndex + 1))) return null
+  if (quoteIndex === -1 || /[^\t\n]/.test(text.charAt(quoteIndex + 1))) return null
   const content = text.slice(startIndex + 1, quoteIndex)
   // With a tab and a line break between them, the quotes belong to different rows.
   if (content.includes('\t') && content.includes('\n')) return null
@@ -36,15 +36,15 @@ function scanPlainCell(text: string, startIndex: number): ScannedCell {
  * unbalanced quotes, and each of them would absorb the lines that follow it.
  */
 export function splitPastedText(pastedText: string): CellGrid {
-  const text = `${normalizeText(pastedText.replace(LINE_BREAK, '\n'))}\n`
+  const text = normalizeText(pastedText.replace(LINE_BREAK, '\n'))
   const hasColumns = text.includes('\t')
   const grid: CellGrid = []
   let cells: string[] = []
   let index = 0
-  while (index < text.length) {
+  while (index <= text.length) {
     const cell = (hasColumns ? scanQuotedCell(text, index) : null) ?? scanPlainCell(text, index)
     cells.push(trimPadding(cell.value))
-    if (text[cell.endIndex] === '\n') {
+    if (text[cell.endIndex] !== '\t') {
       grid.push(cells)
       cells = []
     }

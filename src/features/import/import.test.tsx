@@ -55,7 +55,7 @@ describe('import', () => {
 
   test('uses the first row as column labels on request', async () => {
     await chooseFile('Putzen.csv', 'Raum;Was\nFlur;Wischen')
-    await fireEvent(screen.getByRole('switch', { name: /first row/ }), 'valueChange', true)
+    await pressByRole('group', 'Use first row as column names')
     await pressButton('Import 1 row')
 
     expect(await readTables()).toMatchObject([
