@@ -1,5 +1,6 @@
 import { router, type Href } from 'expo-router'
 import { createTable, type NewTable } from '@/features/tables/tableCommands'
+import { showBaselineList } from './baseline/BaselineList'
 import type { DevServices } from './createDevServices'
 import { loadLargeTable, loadSampleTables } from './samples/sampleTables'
 
@@ -11,6 +12,7 @@ interface DevConsole {
   loadLargeTable(): Promise<string>
   loadSampleTables(): Promise<void>
   navigate(href: Href): void
+  showBaselineList: typeof showBaselineList
 }
 
 declare global {
@@ -25,5 +27,6 @@ export function installDevConsole(services: DevServices): void {
     loadLargeTable: () => loadLargeTable(services),
     loadSampleTables: () => loadSampleTables(services),
     navigate: (href) => router.navigate(href),
+    showBaselineList,
   }
 }

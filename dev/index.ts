@@ -7,7 +7,7 @@ import { registerApp } from '@/registerApp'
 import { keepInputFocus } from './browser/keepInputFocus'
 import { createDevServices } from './createDevServices'
 import { installDevConsole } from './devConsole'
-import { DevPanel } from './panel/DevPanel'
+import { DevOverlay } from './DevOverlay'
 
 if (Platform.OS === 'web') keepInputFocus()
 
@@ -20,4 +20,4 @@ void Promise.allSettled([readSettings(services.database)]).then(([result]) => {
 })
 
 installDevConsole(services)
-registerApp(services, createElement(DevPanel, { services }))
+registerApp(services, createElement(DevOverlay, { services }))

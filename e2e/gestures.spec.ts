@@ -1,5 +1,6 @@
 import { expect, test } from './fixtures'
-import { expectRows, getVisibleRows, openNewTable, reloadApp, startTouchDrag } from './gridPage'
+import { expectRows, getVisibleRows, openNewTable, reloadApp } from './gridPage'
+import { startTouchDrag } from './touchInput'
 
 const ITEMS = ['Milk', 'Bread', 'Eggs']
 

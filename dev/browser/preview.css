@@ -17,3 +17,8 @@ textarea {
   cursor: grab;
   touch-action: none;
 }
+
+/* react-native-web ignores thumbColor while a switch is on. */
+div:has(+ input[role='switch']) {
+  background-color: white !important;
+}

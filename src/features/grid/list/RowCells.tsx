@@ -59,7 +59,7 @@ export function RowCells({ rowId }: { rowId: string }): ReactNode {
   return (
     <View
       className={cn(
-        'min-h-12 grow flex-row border-b border-border',
+        'min-h-12 flex-row border-b border-border',
         row.isMarked ? 'bg-highlight' : 'bg-card',
       )}
     >
