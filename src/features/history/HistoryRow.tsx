@@ -28,6 +28,23 @@ function RestoredLabel(): ReactNode {
   )
 }
 
+/** The separator lies in the gap before the time, so it is clipped when the time wraps. */
+function NameAndTime({ name, time }: { name: string; time: string }): ReactNode {
+  return (
+    <View className="flex-row flex-wrap gap-x-3 overflow-hidden">
+      <Text variant="caption" numberOfLines={1} className="max-w-full">
+        {name}
+      </Text>
+      <View>
+        <Text variant="caption" className="absolute -left-3 w-3 text-center">
+          ·
+        </Text>
+        <Text variant="caption">{time}</Text>
+      </View>
+    </View>
+  )
+}
+
 interface HistoryRowProps {
   item: HistoryItem
   position: ListPosition
@@ -58,14 +75,7 @@ export function HistoryRow({ item, position, formatter, onRestore }: HistoryRowP
         <TableIcon icon={icon} color={color} size={38} />
         <View className="flex-1">
           <Text numberOfLines={2}>{title}</Text>
-          <View className="flex-row gap-1">
-            <Text variant="caption" numberOfLines={1} className="shrink">
-              {name}
-            </Text>
-            <Text variant="caption" numberOfLines={1} className="shrink-0">
-              · {time}
-            </Text>
-          </View>
+          <NameAndTime name={name} time={time} />
         </View>
       </View>
       {item.restoredAt === null ? (
