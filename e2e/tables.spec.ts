@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test'
 import { expect, test } from './fixtures'
-import { startTouchDrag, tapButton } from './gridPage'
+import { tapButton } from './gridPage'
+import { startTouchDrag } from './touchInput'
 
 async function openActionsSheet(page: Page) {
   await page.evaluate(() => retickDev.createTable({ name: 'Gym bag' }))

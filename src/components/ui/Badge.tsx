@@ -1,28 +1,19 @@
-import { cva } from 'class-variance-authority'
 import type { LucideIcon } from 'lucide-react-native'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { Icon } from './Icon'
 import { Text } from './Text'
 
-const getBadgeClasses = cva(
-  'max-w-full shrink flex-row items-center gap-1 self-start rounded-xl px-2 py-[3px]',
-  {
-    variants: { tone: { accent: 'bg-accent-tint', primary: 'bg-primary-tint', muted: 'bg-muted' } },
-  },
-)
-
 interface BadgeProps {
   label: string
-  icon?: LucideIcon
-  tone?: 'accent' | 'primary' | 'muted'
+  icon: LucideIcon
 }
 
-export function Badge({ label, icon, tone = 'accent' }: BadgeProps): ReactNode {
+export function Badge({ label, icon }: BadgeProps): ReactNode {
   return (
-    <View className={getBadgeClasses({ tone })}>
-      {icon && <Icon icon={icon} tone={tone} size={12} strokeWidth={2.5} />}
-      <Text tone={tone} numberOfLines={2} className="shrink font-semibold text-xs">
+    <View className="max-w-full shrink flex-row items-center gap-1 self-start rounded-xl bg-accent-tint px-2 py-[3px]">
+      <Icon icon={icon} tone="accent" size={12} strokeWidth={2.5} />
+      <Text tone="accent" numberOfLines={2} className="shrink font-semibold text-xs">
         {label}
       </Text>
     </View>
