@@ -12,6 +12,7 @@ const share = {
 } as const
 
 export const help = {
+  chooseDefaultTable: 'Choose your default table',
   exampleTable: { name: 'Groceries', count: '1/3', items: ['Bananas', 'Sourdough', 'Eggs'] },
   exampleTime: '7:12',
   ios: {

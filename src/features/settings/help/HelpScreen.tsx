@@ -1,5 +1,8 @@
+import { router } from 'expo-router'
+import Inbox from 'lucide-react-native/icons/inbox'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { Button } from '@/components/ui/Button'
 import { DetailScreen } from '@/components/ui/DetailScreen'
 import { HelpCard } from './HelpCard'
 import { HELP_PLATFORM } from './helpPlatform'
@@ -17,6 +20,12 @@ export function HelpScreen(): ReactNode {
       )}
       <HelpCard {...help.voice} color="blue" scene={<VoiceScene {...help.voiceExample} />} />
       <HelpCard {...help.share} color="orange" scene={<ShareScene />} />
+      <Button
+        variant="outline"
+        icon={Inbox}
+        label={t('help.chooseDefaultTable')}
+        onPress={() => router.navigate('/default-table')}
+      />
     </DetailScreen>
   )
 }
