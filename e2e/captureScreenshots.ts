@@ -1,0 +1,37 @@
+import path from 'node:path'
+import { CATALOG } from './catalog'
+import { openState, waitForStableLayout, waitForText } from './catalog/ScreenState'
+import { test } from './fixtures'
+
+const OUTPUT_DIRECTORY = path.join(__dirname, '..', 'screenshots')
+
+const DEVICES = [
+  { width: 390, height: 844, keyboardHeight: 336 },
+  { width: 320, height: 568, keyboardHeight: 253 },
+  { width: 1180, height: 820, keyboardHeight: 398 },
+]
+
+test.use({ deviceScaleFactor: 2 })
+
+for (const state of CATALOG) {
+  test(state.name, async ({ page }) => {
+    await openState(page, state)
+
+    for (const { width, height, keyboardHeight } of DEVICES) {
+      await page.setViewportSize({
+        width,
+        height: state.isKeyboardOpen ? height - keyboardHeight : height,
+      })
+      for (const colorScheme of ['light', 'dark'] as const) {
+        await page.emulateMedia({ colorScheme })
+        await waitForStableLayout(page)
+        await waitForText(page, state.expectedText)
+        const fileName = `${state.name}-${colorScheme}.png`
+        await page.screenshot({
+          path: path.join(OUTPUT_DIRECTORY, `${width}x${height}`, fileName),
+          animations: 'disabled',
+        })
+      }
+    }
+  })
+}

@@ -1,0 +1,40 @@
+import type { Page } from '@playwright/test'
+import type { ScreenState } from './ScreenState'
+import { navigateTo, tapButtons } from './steps'
+
+const SHARED_TEXT =
+  'Dairy\tMilk\n[x] Dairy\tParmesan\nPantry\tArborio rice\nProduce\t2 shallots\nStock\nWhite wine\nThyme'
+
+function shareText(page: Page, text: string) {
+  return page.evaluate((value) => retickDev.services.shareReceiver.shareText(value), text)
+}
+
+export const share: ScreenState[] = [
+  { name: 'rows', expectedText: 'Add 7 rows to', runSteps: (page) => shareText(page, SHARED_TEXT) },
+  {
+    name: 'editing',
+    expectedText: /^Done$/,
+    isKeyboardOpen: true,
+    async runSteps(page) {
+      await shareText(page, SHARED_TEXT)
+      await tapButtons(page, 'Edit text')
+    },
+  },
+  {
+    name: 'no-tables',
+    expectedText: 'Add to a new table',
+    isFreshInstall: true,
+    runSteps: (page) => shareText(page, SHARED_TEXT),
+  },
+  { name: 'no-text', expectedText: 'Nothing to add', runSteps: (page) => shareText(page, ' \n ') },
+  {
+    name: 'voice-row',
+    expectedText: 'Add 1 row to Groceries',
+    runSteps: (page) => navigateTo(page, '/add-row?table=groceries&text=Milk'),
+  },
+  {
+    name: 'voice-table-not-found',
+    expectedText: 'Table not found',
+    runSteps: (page) => navigateTo(page, '/add-row?table=Garage&text=Rope'),
+  },
+]
