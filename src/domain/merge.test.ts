@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { isSameDocument, mergeDocuments } from './merge'
 import { createRowRecord, updateRowRecord, type RowValues } from './row'
 import { createDefaultTable, DEFAULT_TABLE_VALUES, type TableDocument } from './table'

@@ -1,7 +1,7 @@
 import type { CloudDrive, DriveProvider } from '@/platform/cloudDrive/CloudDrive'
 
 /** A provider, and control over the world outside the app. */
-export interface DriveHarness {
+interface DriveHarness {
   provider: DriveProvider
   /** Creates or replaces a file, as another device would. */
   storeRemoteFile(fileName: string, text: string): void

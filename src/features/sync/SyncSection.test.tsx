@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
+import { Platform } from 'react-native'
 import { updateSettings } from '@/features/app/updateSettings'
 import {
   createTestServices,
@@ -15,8 +16,13 @@ const SIGN_IN_MESSAGE = 'Sign in to your cloud account in system settings'
 
 let services: TestServices
 
+// Testing Library recognizes neither the role nor the state of Android's switch.
 function getSyncSwitch() {
-  return screen.getByRole('switch', { name: /^Sync with/ })
+  return screen.getByLabelText(/^Sync with (iCloud Drive|a cloud folder)$/)
+}
+
+function expectSwitchValue(expected: boolean) {
+  expect(getSyncSwitch()).toHaveProp(Platform.OS === 'android' ? 'on' : 'value', expected)
 }
 
 async function setSyncSwitch(value: boolean) {
@@ -41,7 +47,7 @@ test('acceptance 12: without a cloud account the switch reverts and asks to sign
 
   await setSyncSwitch(true)
 
-  expect(getSyncSwitch()).not.toBeChecked()
+  expectSwitchValue(false)
   expect(screen.getByRole('alert')).toHaveTextContent(SIGN_IN_MESSAGE)
 })
 
@@ -104,7 +110,7 @@ describe('with sync on', () => {
 
     await pressButton('Sync now')
 
-    expect(getSyncSwitch()).not.toBeChecked()
+    expectSwitchValue(false)
     expect(screen.getByRole('alert')).toHaveTextContent(SIGN_IN_MESSAGE)
   })
 

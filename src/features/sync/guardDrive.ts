@@ -1,5 +1,5 @@
-import { readSettings } from '@/db/settingsRepository'
 import type { Queryable } from '@/db/database'
+import { readSettings } from '@/db/settingsRepository'
 import type { CloudDrive } from '@/platform/cloudDrive/CloudDrive'
 
 export class SyncCanceledError extends Error {

@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import type { TableDocument } from '@/domain/table'
 import { readDocuments, syncDevices } from '../../../test/sync/syncDevice'
 import { STEPS, SyncSimulation } from '../../../test/sync/SyncSimulation'

@@ -1,6 +1,6 @@
+import { listHistoryEntries } from '@/db/historyRepository'
 import { addRows } from '@/features/grid/rowCommands'
 import { restoreHistoryEntries } from '@/features/history/historyCommands'
-import { listHistoryEntries } from '@/db/historyRepository'
 import { refreshTables } from '@/features/reset/refreshTables'
 import { setSchedule } from '@/features/reset/resetCommands'
 import { deleteTable } from '@/features/tables/tableCommands'
