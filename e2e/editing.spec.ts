@@ -107,3 +107,14 @@ test('editing a wrapped cell does not change its height', async ({ page }) => {
   await expect(page.getByRole('textbox')).toBeFocused()
   await expect(cell).toHaveCSS('height', '69px')
 })
+
+test('resizing to the tablet layout keeps the typed text', async ({ page }) => {
+  await createBlankTable(page, 'Groceries')
+  await page.keyboard.type('Oat')
+
+  await page.setViewportSize({ width: 1180, height: 820 })
+  await expect(page.getByRole('button', { name: 'Search all tables' })).toBeVisible()
+  await page.keyboard.type(' milk')
+
+  await expect(page.getByRole('textbox', { name: 'Item' })).toHaveValue('Oat milk')
+})

@@ -72,3 +72,13 @@ test('a row held at the bottom edge scrolls to the end of the list', async ({ pa
 
   await expect.poll(async () => (await getVisibleRows(page)).slice(-2)).toEqual(['Row 40', 'Row 1'])
 })
+
+test('lifting the top row of a scrolled list does not scroll it', async ({ page }) => {
+  await openNewTable(page, Array(40).fill('Tea'))
+  const list = page.getByTestId('grid-list')
+  await list.evaluate((element) => element.scrollBy(0, 96))
+
+  await startTouchDrag(page.getByTestId('drag-handle').nth(2), { x: 0, y: 30 })
+
+  await expect(list).toHaveJSProperty('scrollTop', 96)
+})

@@ -153,6 +153,18 @@ test('a row added under a filter gets that category', async () => {
   expect(getVisibleRows()).toEqual(['Milk, Dairy', 'Butter, Dairy'])
 })
 
+test('a draft row whose category is erased is not stored', async () => {
+  const { services, tableId } = await renderTable(['Dairy/Milk'])
+  await pressByRole('radio', 'Dairy, 1')
+  await pressButton('Add row')
+  await pressButton('Switch column')
+
+  await changeCellText('')
+  await pressButton('Done')
+
+  expect(await readRows(services, tableId)).toEqual(['Dairy/Milk'])
+})
+
 test('warns while the text of a cell exceeds its limit', async () => {
   await editMilk('x'.repeat(510))
 

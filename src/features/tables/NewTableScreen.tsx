@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { KeyboardController } from 'react-native-keyboard-controller'
 import { Button } from '@/components/ui/Button'
 import { FormScreen } from '@/components/ui/FormScreen'
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard'
@@ -36,6 +37,8 @@ function NewTableForm({ initialTemplate }: NewTableFormProps): ReactNode {
     const tableId = template
       ? await createTableFromTemplate(services, template.id, values)
       : await createTable(services, values)
+    // On Android, this form's closing keyboard would otherwise close the grid's editor.
+    await KeyboardController.dismiss()
     disableGuard()
     openTable(tableId, template ? { replace: true } : { replace: true, focus: 'first' })
   }

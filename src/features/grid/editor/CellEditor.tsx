@@ -53,7 +53,6 @@ export function CellEditor({ editor, frame, listRef }: CellEditorProps): ReactNo
           multiline
           disableFullscreenUI
           aria-label={label}
-          submitBehavior="submit"
           returnKeyType="next"
           scrollEnabled={false}
           textAlignVertical="top"

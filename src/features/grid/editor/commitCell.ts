@@ -37,7 +37,9 @@ export function commitCell(grid: Grid): void {
 
   const storedRow = view.rowsById.get(editor.row.id)
   const row = { ...(storedRow ?? createAppendedRow(grid, editor, view)), [column]: text }
-  store.setState({ editor: { ...editor, row, isDraftRow: false, committedText: text } })
+  const isDraftRow = !storedRow && row.item === '' && row.category === ''
+  store.setState({ editor: { ...editor, row, isDraftRow, committedText: text } })
+  if (isDraftRow) return
 
   const cell = { tableId, rowId: row.id, column, text }
   const edit: PendingEdit = storedRow

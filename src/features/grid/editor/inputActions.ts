@@ -43,6 +43,7 @@ export function applyTextChange(grid: Grid, change: TextChange): void {
     case 'paste':
       return requestPaste(grid, change.text)
     case 'return':
+      setEditorText(grid, change.text)
       return moveEditor(grid, 1)
     case 'tab':
       return switchColumn(grid)

@@ -1,4 +1,4 @@
-import { classifyTextChange, getTextTypedAhead } from './textChange'
+import { classifyTextChange, rebaseStaleChange } from './textChange'
 
 function createSelection(start, end = start) {
   return { start, end }
@@ -15,11 +15,15 @@ test.each([
   ['over a selection', '\n', [createSelection(0, 4)]],
   ['after an outdated selection', 'Milk\n', [createSelection(0, 4)]],
 ])('one line break %s is Return', (_title, text, selections) => {
-  expect(classifyTextChange('Milk', text, selections)).toEqual({ kind: 'return' })
+  expect(classifyTextChange('Milk', text, selections)).toEqual({ kind: 'return', text: 'Milk' })
+})
+
+test('a correction that ends with a line break is Return', () => {
+  expect(classifyTextChange('Mlik', 'Milk\n', [])).toEqual({ kind: 'return', text: 'Milk' })
 })
 
 test('one tab is the Tab key', () => {
-  expect(classifyTextChange('Milk', 'Milk\t', [])).toEqual({ kind: 'tab' })
+  expect(classifyTextChange('Milk', 'Milk\t', [])).toEqual({ kind: 'tab', text: 'Milk' })
 })
 
 test.each([
@@ -41,11 +45,13 @@ test.each([
 })
 
 test.each([
-  ['a character appended to the previous cell', '', 'TowelS', 'S'],
-  ['a character appended before a filled cell loads', 'Sock', 'Towels', 's'],
+  ['a character typed before an empty cell loads', '', 'TowelS', 'S'],
+  ['a character typed before a filled cell loads', 'Sock', 'Towels', 'Socks'],
+  ['a late deletion', 'Sock', 'Towe', 'Sock'],
+  ['a late correction', 'Sock', 'Trowel', 'Sock'],
   ['the first character of the new cell', '', 'S', null],
   ['a character appended to a similar cell', 'Towel 2', 'Towel 20', null],
   ['a deletion in a similar cell', 'Towel 20', 'Towel 2', null],
-])('finds the text typed ahead for %s', (_title, cellText, text, expected) => {
-  expect(getTextTypedAhead('Towel', cellText, text)).toBe(expected)
+])('rebases %s', (_title, cellText, text, expected) => {
+  expect(rebaseStaleChange('Towel', cellText, text)).toBe(expected)
 })

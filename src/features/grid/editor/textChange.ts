@@ -5,7 +5,11 @@ export interface TextSelection {
   end: number
 }
 
-export type TextChange = { kind: 'type' | 'paste'; text: string } | { kind: 'return' | 'tab' }
+/** `text` is the pasted text for a paste, and otherwise the cell's new text. */
+export interface TextChange {
+  kind: 'type' | 'paste' | 'return' | 'tab'
+  text: string
+}
 
 const CELL_SEPARATOR = /[\n\r\u2028\u2029\t]/
 const ONE_LINE_BREAK = /^(\r\n|\n|\r)$/
@@ -42,22 +46,32 @@ export function classifyTextChange(
     .map((selection) => getReplacement(previousText, text, selection))
     .filter((insertion) => insertion !== null)
 
-  if (insertions.some((insertion) => ONE_LINE_BREAK.test(insertion))) return { kind: 'return' }
-  if (insertions.includes('\t')) return { kind: 'tab' }
+  if (insertions.some((insertion) => ONE_LINE_BREAK.test(insertion)))
+    return { kind: 'return', text: previousText }
+  if (insertions.includes('\t')) return { kind: 'tab', text: previousText }
+
+  // A keyboard can correct the last word and insert the line break in one change.
+  const isCorrectedLine =
+    insertions.length === 0 && separatorIndex > 0 && ONE_LINE_BREAK.test(text.slice(separatorIndex))
+  if (isCorrectedLine) return { kind: 'return', text: text.slice(0, separatorIndex) }
   return { kind: 'paste', text: insertions[0] ?? text }
 }
 
 /**
- * Returns the characters typed into the native input before it received the next cell's text, or
- * null if `text` is an edit of `cellText`. `staleText` is what the input held when the editor moved.
+ * Just after the editor moves, the native input can still report changes to `staleText`, the
+ * previous cell's text. For such a change this returns the new cell's text: appended characters
+ * carry over, and a late correction is dropped. For an edit of `cellText` it returns null.
  */
-export function getTextTypedAhead(
+export function rebaseStaleChange(
   staleText: string,
   cellText: string,
   text: string,
 ): string | null {
-  const isCellEdit =
-    cellText !== '' && (text.slice(0, -1) === cellText || text === cellText.slice(0, -1))
-  const isStaleEdit = text.length > staleText.length && text.startsWith(staleText)
-  return isStaleEdit && !isCellEdit ? text.slice(staleText.length) : null
+  const isAppendedToStaleText = text.length > staleText.length && text.startsWith(staleText)
+  if (cellText === '') return isAppendedToStaleText ? text.slice(staleText.length) : null
+
+  const isCellEdit = text.slice(0, -1) === cellText || text === cellText.slice(0, -1)
+  if (isCellEdit || (staleText === '' && text.length > 1)) return null
+  if (isAppendedToStaleText) return cellText + text.slice(staleText.length)
+  return text[0] === staleText[0] && text[0] !== cellText[0] ? cellText : null
 }

@@ -6,7 +6,7 @@ import { i18n } from '@/i18n'
 
 export class RowLimitError extends Error {}
 
-export interface TextWrite {
+interface TextWrite {
   tableId: string
   rowId: string
   column: TextColumn

@@ -1,65 +1,70 @@
 import { useEffect, useRef, useState } from 'react'
-import type { TextInputProps } from 'react-native'
+import { Platform, type TextInputProps } from 'react-native'
 import type { EditorState } from '../state/gridState'
 import { useGrid } from '../state/useGrid'
+import { moveEditor } from './editorActions'
 import { applyTextChange } from './inputActions'
-import { classifyTextChange, getTextTypedAhead, type TextSelection } from './textChange'
+import { classifyTextChange, rebaseStaleChange, type TextSelection } from './textChange'
 
 /** How long after a render the native input may still hold the previous cell's text. */
 const NATIVE_UPDATE_MILLISECONDS = 100
 
-type CellInputProps = Pick<
-  TextInputProps,
-  'value' | 'selection' | 'onChangeText' | 'onSelectionChange' | 'onSubmitEditing'
->
+// Android would submit twice for a hardware Enter key: on its press and on its release.
+const SUBMIT_BEHAVIOR = Platform.OS === 'android' ? 'newline' : 'submit'
+
+function getCellKey({ row, column }: EditorState): string {
+  return `${row.id}/${column}`
+}
 
 /** Connects the grid's one text input to whichever cell `editor` is on. */
-export function useCellInput(editor: EditorState): CellInputProps {
+export function useCellInput(editor: EditorState): TextInputProps {
   const grid = useGrid()
-  const cellKey = `${editor.row.id}/${editor.column}`
+  const { text } = editor
+  const cellKey = getCellKey(editor)
   const [settledCellKey, setSettledCellKey] = useState<string>()
   const selectionsRef = useRef<TextSelection[]>([])
-  const staleTextRef = useRef<string>(null)
+  /** The text that the native input last held, and the cell that this text belongs to. */
+  const nativeStateRef = useRef({ cellKey, text })
 
   useEffect(() => {
     selectionsRef.current = []
+  }, [cellKey])
+
+  useEffect(() => {
     const timeout = setTimeout(() => {
-      staleTextRef.current = null
+      nativeStateRef.current = { cellKey, text }
       setSettledCellKey(cellKey)
     }, NATIVE_UPDATE_MILLISECONDS)
     return () => clearTimeout(timeout)
-  }, [cellKey])
-
-  // Events can outpace renders, so they read the store and not `editor`.
-  const getCellText = (): string => grid.store.getState().editor?.text ?? ''
+  }, [cellKey, text])
 
   function handleChangeText(nativeText: string): void {
-    const cellText = getCellText()
-    const staleText = staleTextRef.current
-    const typedAhead =
-      staleText === null ? null : getTextTypedAhead(staleText, cellText, nativeText)
-    const text = typedAhead === null ? nativeText : cellText + typedAhead
-    const change = classifyTextChange(cellText, text, selectionsRef.current)
-    const isLeavingCell = change.kind === 'return' || change.kind === 'tab'
-    staleTextRef.current = isLeavingCell || typedAhead !== null ? nativeText : null
-    setSettledCellKey(cellKey)
-    applyTextChange(grid, change)
+    // Events can outpace renders, so this reads the store and not `editor`.
+    const cell = grid.store.getState().editor
+    if (!cell) return
+    const previous = nativeStateRef.current
+    const hasMoved = previous.cellKey !== getCellKey(cell)
+    const rebasedText = hasMoved ? rebaseStaleChange(previous.text, cell.text, nativeText) : null
+    nativeStateRef.current = {
+      cellKey: rebasedText === null ? getCellKey(cell) : previous.cellKey,
+      text: nativeText,
+    }
+    setSettledCellKey(getCellKey(cell))
+    applyTextChange(
+      grid,
+      classifyTextChange(cell.text, rebasedText ?? nativeText, selectionsRef.current),
+    )
   }
 
   return {
-    value: editor.text,
+    value: text,
     // The caret starts at the end of each cell, and is the user's from then on.
-    selection:
-      settledCellKey === cellKey
-        ? undefined
-        : { start: editor.text.length, end: editor.text.length },
+    selection: settledCellKey === cellKey ? undefined : { start: text.length, end: text.length },
+    submitBehavior: SUBMIT_BEHAVIOR,
     onChangeText: handleChangeText,
     onSelectionChange: ({ nativeEvent }) => {
       selectionsRef.current = [nativeEvent.selection, ...selectionsRef.current.slice(0, 1)]
     },
-    onSubmitEditing: () => {
-      staleTextRef.current ??= getCellText()
-      applyTextChange(grid, { kind: 'return' })
-    },
+    onSubmitEditing: () => moveEditor(grid, 1),
   }
 }

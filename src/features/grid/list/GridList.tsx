@@ -72,7 +72,7 @@ export function GridList(): ReactNode {
 
   const renderScrollView = useCallback(
     ({ children, ...props }: ComponentProps<typeof ScrollView>) => (
-      <ScrollView {...props}>
+      <ScrollView {...props} scrollEventThrottle={1}>
         {children}
         <ListOverlays listRef={listRef} swipeTranslateX={swipe.translateX} />
       </ScrollView>

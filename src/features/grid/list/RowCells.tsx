@@ -1,9 +1,7 @@
-import GripVertical from 'lucide-react-native/icons/grip-vertical'
-import { memo, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
 import { CategoryTag } from '@/components/ui/CategoryTag'
 import { Checkbox } from '@/components/ui/Checkbox'
-import { Icon } from '@/components/ui/Icon'
 import { Text } from '@/components/ui/Text'
 import { i18n } from '@/i18n'
 import { cn } from '@/lib/cn'
@@ -13,15 +11,10 @@ import { editCell } from '../editor/editorActions'
 import { toggleRow } from '../state/rowActions'
 import { useGrid, useGridState } from '../state/useGrid'
 import { COLUMN_CLASSES, getCellTextClasses } from './columnClasses'
+import { DragHandle } from './DragHandle'
 import { getRowActionProps } from './rowAccessibility'
 
-const DragHandle = memo(function DragHandle(): ReactNode {
-  return (
-    <View testID="drag-handle" className="absolute inset-y-0 right-0 w-10 items-center pt-[15px]">
-      <Icon icon={GripVertical} tone="muted" size={18} />
-    </View>
-  )
-})
+const EMPTY_CELL_LABEL = i18n.t('grid.emptyCell')
 
 /** One row. It subscribes to its own values, so a change to another row does not render it. */
 export function RowCells({ rowId }: { rowId: string }): ReactNode {
@@ -49,7 +42,7 @@ export function RowCells({ rowId }: { rowId: string }): ReactNode {
     }
   })
   const actionProps = getRowActionProps(grid, rowId, row.isMovable)
-  const spokenItem = row.item || i18n.t('grid.emptyCell')
+  const spokenItem = row.item || EMPTY_CELL_LABEL
 
   function handleToggle(): void {
     if (row.editedColumn) commitCell(grid)
@@ -76,7 +69,7 @@ export function RowCells({ rowId }: { rowId: string }): ReactNode {
       </Pressable>
       <Pressable
         role="button"
-        aria-label={`${row.categoryLabel}: ${row.category || i18n.t('grid.emptyCell')}`}
+        aria-label={`${row.categoryLabel}: ${row.category || EMPTY_CELL_LABEL}`}
         onPress={() => editCell(grid, rowId, 'category')}
         className={cn(COLUMN_CLASSES.category, 'justify-start active:bg-muted')}
       >

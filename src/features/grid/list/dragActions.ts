@@ -11,7 +11,14 @@ export function startDrag({ store }: Grid, listRef: ListRef, pointerY: number): 
   if (!frame) return
   const pointerOffset = pointerY + getScrollOffset(listRef) - frame.top
   store.setState({
-    drag: { frame, pointerOffset, targetRowId: frame.rowId, shiftedRowIds: [], shiftDistance: 0 },
+    drag: {
+      frame,
+      touchDownY: pointerY,
+      pointerOffset,
+      targetRowId: frame.rowId,
+      shiftedRowIds: [],
+      shiftDistance: 0,
+    },
   })
   playLightHaptic()
 }
@@ -36,10 +43,11 @@ export function updateDragTarget({ store }: Grid, listRef: ListRef, pointerY: nu
 
 /** Scrolls one frame's distance, which grows as the pointer nears the top or bottom edge. */
 export function scrollAtEdge({ store }: Grid, listRef: ListRef, pointerY: number): void {
-  const { viewportHeight } = store.getState()
+  const { drag, viewportHeight } = store.getState()
   const depth =
     Math.min(0, pointerY - EDGE_HEIGHT) + Math.max(0, pointerY - (viewportHeight - EDGE_HEIGHT))
-  if (depth === 0) return
+  // A row that is lifted near an edge scrolls the list only once it moves toward that edge.
+  if (!drag || depth * (pointerY - drag.touchDownY) <= 0) return
   const distance = MAX_SCROLL_PER_FRAME * Math.max(-1, Math.min(1, depth / EDGE_HEIGHT))
   listRef.current?.scrollToOffset({
     offset: Math.max(0, getScrollOffset(listRef) + distance),

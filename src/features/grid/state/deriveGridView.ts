@@ -54,7 +54,7 @@ function summarizeCategories(table: TableRecord, rows: Iterable<Row>): GridView[
   )
 }
 
-/** While a cell is edited, the visible rows keep their order. Others follow, then the draft row. */
+/** While a cell is edited, the visible rows stay as they are. Added rows follow, then the draft. */
 function keepPreviousOrder(
   rowIds: string[],
   editor: EditorState,
@@ -64,7 +64,8 @@ function keepPreviousOrder(
   const keptRowIds = (previous?.visibleRowIds ?? []).filter(
     (rowId) => rowsById.has(rowId) || (rowId === editor.row.id && !editor.isDraftRow),
   )
-  return [...new Set([...keptRowIds, ...rowIds, editor.row.id])]
+  const addedRowIds = rowIds.filter((rowId) => !previous?.rowsById.has(rowId))
+  return [...new Set([...keptRowIds, ...addedRowIds, editor.row.id])]
 }
 
 function isSameList(first: readonly string[], second: readonly string[]): boolean {

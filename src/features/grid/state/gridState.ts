@@ -60,6 +60,7 @@ export interface RowFrame {
 
 export interface DragState {
   frame: RowFrame
+  touchDownY: number
   /** The distance from the row's top edge to the pointer. */
   pointerOffset: number
   targetRowId: string
