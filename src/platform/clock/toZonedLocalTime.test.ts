@@ -8,3 +8,7 @@ test.each([
 ])('converts %s in %s to %s', (instant, timeZone, expected) => {
   expect(toZonedLocalTime(Date.parse(instant), timeZone)).toBe(expected)
 })
+
+test('uses the default zone of the runtime for a name that it rejects', () => {
+  expect(toZonedLocalTime(Date.parse('2027-03-01T06:00'), 'Unknown/Zone')).toBe('2027-03-01T06:00')
+})
