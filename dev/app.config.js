@@ -10,4 +10,5 @@ module.exports = {
   platforms: [...appConfig.platforms, 'web'],
   ios: { bundleIdentifier: ios.bundleIdentifier },
   android: { package: android.package },
+  web: { favicon: require.resolve(`../${icon}`) },
 }

@@ -83,7 +83,7 @@ export async function markEntryRestored(
   transaction.publishChange({ type: 'history' })
 }
 
-export interface UnannouncedReset {
+interface UnannouncedReset {
   entryId: string
   tableId: string
   tableName: string

@@ -1,7 +1,7 @@
 import deburr from 'es-toolkit/compat/deburr'
 
 /** Indexes for `text.slice`. */
-export interface MatchRange {
+interface MatchRange {
   startIndex: number
   endIndex: number
 }

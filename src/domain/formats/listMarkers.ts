@@ -13,7 +13,7 @@ const SIGN_BULLET = /^(?:[-–—*+](?=\s|$)|[-–—](?![-–—>]|[.,]?\d)|\*(
 const CHECKED_BOX = /^(?:\[ ?[xX×✓✔] ?\](?!\()|[☑☒✓✔✅√]\ufe0f?)/
 const UNCHECKED_BOX = /^(?:\[\s{0,3}\](?!\()|[☐□▢◻⬜❏❑❒◯\uf06f\uf0a8]\ufe0f?)/
 
-export interface ListItem {
+interface ListItem {
   checked: boolean
   text: string
 }

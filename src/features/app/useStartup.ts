@@ -5,7 +5,7 @@ import { refreshTables } from '@/features/reset/refreshTables'
 import { reportSaveFailure } from './reportSaveFailure'
 import { useServices } from './services'
 
-export type StartupState =
+type StartupState =
   | { status: 'loading' }
   | { status: 'ready'; settings: Settings }
   | { status: 'failed'; error: Error }

@@ -6,7 +6,7 @@ import type { HistoryItem } from './historyQueries'
 
 const DAYS_PER_YEAR = 365
 
-export type HistoryCell =
+type HistoryCell =
   | { type: 'day'; date: LocalDate }
   | { type: 'item'; item: HistoryItem; indexInDay: number; dayItemCount: number }
 

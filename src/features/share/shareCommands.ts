@@ -9,7 +9,7 @@ export interface Destination {
   name: string
 }
 
-export interface IntakeResult extends InsertionResult {
+interface IntakeResult extends InsertionResult {
   tableId: string
   firstRowId: string
 }
