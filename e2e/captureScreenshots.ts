@@ -8,7 +8,8 @@ const OUTPUT_DIRECTORY = path.join(__dirname, '..', 'screenshots')
 const DEVICES = [
   { width: 390, height: 844, keyboardHeight: 336 },
   { width: 320, height: 568, keyboardHeight: 253 },
-  { width: 1180, height: 820, keyboardHeight: 398 },
+  // A shorter viewport would remove the sidebar, which a real keyboard does not.
+  { width: 1180, height: 820, keyboardHeight: 0 },
 ]
 
 test.use({ deviceScaleFactor: 2 })

@@ -2,18 +2,21 @@ import CircleCheck from 'lucide-react-native/icons/circle-check'
 import Clock from 'lucide-react-native/icons/clock'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { AppIcon } from '@/components/ui/AppIcon'
 import { Badge } from '@/components/ui/Badge'
 import { Button } from '@/components/ui/Button'
 import { Icon } from '@/components/ui/Icon'
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow'
 import { Spinner } from '@/components/ui/Spinner'
-import { AppIcon } from '@/components/ui/AppIcon'
+import { useIsLargeText } from '@/features/settings/useIsLargeText'
 import { usePurchase } from './PurchaseProvider'
 
 /** The "Remove ads" row, in each state of the purchase. */
 export function ProductRow(): ReactNode {
   const { t } = useTranslation()
   const { status, price, activeRequest, loadPrice, sendRequest } = usePurchase()
+  const isLargeText = useIsLargeText()
 
   function getStateProps(): Partial<ListRowProps> {
     if (status === 'owned') {
@@ -59,12 +62,17 @@ export function ProductRow(): ReactNode {
     }
   }
 
+  const { action, ...textProps } = getStateProps()
   return (
-    <ListRow
-      title={t('purchase.removeAds')}
-      titleVariant="cardTitle"
-      leading={<AppIcon size={40} />}
-      {...getStateProps()}
-    />
+    <>
+      <ListRow
+        title={t('purchase.removeAds')}
+        titleVariant="cardTitle"
+        leading={<AppIcon size={40} />}
+        action={!isLargeText && action}
+        {...textProps}
+      />
+      {isLargeText && <View className="items-start px-3.5 pb-3">{action}</View>}
+    </>
   )
 }

@@ -4,12 +4,14 @@ import Sun from 'lucide-react-native/icons/sun'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Card } from '@/components/ui/Card'
+import { ListRow } from '@/components/ui/ListRow'
 import { OptionTile } from '@/components/ui/OptionTile'
 import { Section } from '@/components/ui/Section'
 import { useServices } from '@/features/app/services'
 import { updateSettings } from '@/features/app/updateSettings'
 import { useCommand } from '@/features/app/useCommand'
 import { useSettings } from '@/features/app/useSettings'
+import { useIsLargeText } from './useIsLargeText'
 
 const OPTIONS = [
   { appearance: 'light', icon: Sun },
@@ -22,20 +24,29 @@ export function AppearanceSection(): ReactNode {
   const services = useServices()
   const settings = useSettings()
   const { runTask } = useCommand()
+  const isLargeText = useIsLargeText()
   const title = t('settings.appearance.title')
 
   return (
     <Section title={title}>
-      <Card role="radiogroup" aria-label={title} className="flex-row gap-2 p-2">
-        {OPTIONS.map(({ appearance, icon }) => (
-          <OptionTile
-            key={appearance}
-            icon={icon}
-            label={t(`settings.appearance.${appearance}`)}
-            isSelected={appearance === settings.appearance}
-            onPress={() => runTask(() => updateSettings(services, { appearance }))}
-          />
-        ))}
+      <Card
+        role="radiogroup"
+        aria-label={title}
+        className={isLargeText ? undefined : 'flex-row gap-2 p-2'}
+      >
+        {OPTIONS.map(({ appearance, icon }) => {
+          const label = t(`settings.appearance.${appearance}`)
+          const props = {
+            icon,
+            isSelected: appearance === settings.appearance,
+            onPress: () => runTask(() => updateSettings(services, { appearance })),
+          }
+          return isLargeText ? (
+            <ListRow key={appearance} title={label} {...props} />
+          ) : (
+            <OptionTile key={appearance} label={label} {...props} />
+          )
+        })}
       </Card>
     </Section>
   )

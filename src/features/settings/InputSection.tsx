@@ -8,10 +8,13 @@ import { ListRow } from '@/components/ui/ListRow'
 import { Section } from '@/components/ui/Section'
 import { HELP_PLATFORM } from './help/helpPlatform'
 import { useDefaultTable } from './useDefaultTable'
+import { useIsLargeText } from './useIsLargeText'
 
 export function InputSection(): ReactNode {
   const { t } = useTranslation()
   const choice = useDefaultTable()
+  const isLargeText = useIsLargeText()
+  const tableName = choice && (choice.defaultTable?.name ?? t('settings.defaultTable.none'))
 
   return (
     <Section title={t('settings.inputSection')}>
@@ -19,7 +22,7 @@ export function InputSection(): ReactNode {
         <ListRow
           icon={Inbox}
           title={t('settings.defaultTable.title')}
-          value={choice && (choice.defaultTable?.name ?? t('settings.defaultTable.none'))}
+          {...(isLargeText ? { subtitle: tableName } : { value: tableName })}
           hasChevron
           onPress={() => router.navigate('/default-table')}
         />

@@ -19,7 +19,7 @@ export function SettingsScreen(): ReactNode {
       <AppearanceSection />
       <DataSection />
       <Text variant="caption" className="text-center">
-        {t('settings.version', { version: Constants.expoConfig?.version })}
+        {t('settings.version', { version: Constants.expoConfig?.version ?? '' })}
       </Text>
     </TabScreen>
   )

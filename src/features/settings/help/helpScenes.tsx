@@ -4,13 +4,13 @@ import Mic from 'lucide-react-native/icons/mic'
 import type { ComponentProps, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { AppIcon } from '@/components/ui/AppIcon'
 import { Checkbox } from '@/components/ui/Checkbox'
 import { Icon } from '@/components/ui/Icon'
 import { ProgressRing } from '@/components/ui/ProgressRing'
 import { TableGlyph } from '@/components/ui/TableIcon'
 import { Text } from '@/components/ui/Text'
 import { useTheme } from '@/design/ThemeProvider'
-import { AppIcon } from '@/components/ui/AppIcon'
 
 /** A scene has a fixed size, so its text ignores the system's font scale. */
 function SceneText(props: ComponentProps<typeof Text>): ReactNode {
