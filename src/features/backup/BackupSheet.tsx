@@ -87,12 +87,12 @@ export function BackupSheet({ onClose }: { onClose: () => void }): ReactNode {
           icon={Table}
           title={t('backup.tables')}
           subtitle={t('backup.tablesDetail')}
-          value={String(counts.tableCount)}
+          value={t('common.number', { value: counts.tableCount })}
         />
         <ListRow
           icon={LayoutTemplate}
           title={t('backup.templates')}
-          value={String(counts.templateCount)}
+          value={t('common.number', { value: counts.templateCount })}
         />
       </Card>
     </Sheet>

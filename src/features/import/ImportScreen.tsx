@@ -22,6 +22,7 @@ interface ReadingIndicatorProps {
 function ReadingIndicator({ fileName, progress }: ReadingIndicatorProps): ReactNode {
   const { t } = useTranslation()
   const label = t('importing.reading', { fileName })
+  useAnnouncement(label)
   return (
     <View className="flex-1 justify-center gap-4 px-10 pb-16">
       {progress === undefined ? (

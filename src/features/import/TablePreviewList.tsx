@@ -24,18 +24,16 @@ function ColumnLabels({ table }: { table: ParsedTable }): ReactNode {
       <View className="w-[50px] items-center justify-center">
         <Icon icon={Check} color={color} size={16} />
       </View>
-      <View className="w-[31%] justify-center border-x border-border px-2.5">
+      <View className="w-[31%] min-w-[100px] justify-center border-l border-border px-2.5">
         <Text numberOfLines={1} className="font-semibold text-sm" style={{ color }}>
           {table.categoryLabel}
         </Text>
       </View>
-      <Text
-        numberOfLines={1}
-        className="flex-1 self-center px-3 font-semibold text-sm"
-        style={{ color }}
-      >
-        {table.itemLabel}
-      </Text>
+      <View className="flex-1 justify-center border-l border-border px-3">
+        <Text numberOfLines={1} className="font-semibold text-sm" style={{ color }}>
+          {table.itemLabel}
+        </Text>
+      </View>
     </View>
   )
 }

@@ -27,7 +27,9 @@ export function RunRow({ run, table, localTime, position, formatter }: RunRowPro
       position={position}
       title={formatRunPeriod(run, table.schedule.time, formatter)}
       subtitle={isYearAmbiguous ? String(endDay.getFullYear()) : undefined}
-      value={isMissed(run) ? t('pastRuns.missed') : `${checkedCount}/${totalCount}`}
+      value={
+        isMissed(run) ? t('pastRuns.missed') : t('common.fraction', { checkedCount, totalCount })
+      }
       trailing={
         <ProgressRing
           checkedCount={checkedCount}

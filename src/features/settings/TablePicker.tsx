@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list'
 import Plus from 'lucide-react-native/icons/plus'
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { Keyboard, View } from 'react-native'
 import { Icon } from '@/components/ui/Icon'
 import { getListPosition, ListRow } from '@/components/ui/ListRow'
 import { TableIcon } from '@/components/ui/TableIcon'
@@ -38,6 +38,7 @@ export function TablePicker({
       data={tables}
       keyExtractor={(table) => table.id}
       keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={CONTENT_STYLE}
       ListHeaderComponent={header}
       renderItem={({ item: table, index }) => (

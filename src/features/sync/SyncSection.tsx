@@ -55,7 +55,7 @@ function SyncSwitch(): ReactNode {
 export function SyncSection(): ReactNode {
   const { t } = useTranslation()
   const { syncEnabled, syncDirectoryUri } = useSettings()
-  const { status, errorCode, changeDirectory, requestFullSync } = useSyncState()
+  const { status, errorCode, turnSyncOn, requestFullSync } = useSyncState()
   const { runTask } = useCommand()
   const isSyncing = status === 'syncing'
 
@@ -69,7 +69,7 @@ export function SyncSection(): ReactNode {
             title={t('sync.directory')}
             subtitle={findDirectoryName(syncDirectoryUri) ?? t('sync.unnamedDirectory')}
             hasChevron
-            onPress={() => runTask(changeDirectory)}
+            onPress={() => runTask(turnSyncOn)}
           />
         )}
         {syncEnabled && (

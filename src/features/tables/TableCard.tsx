@@ -71,7 +71,7 @@ export function TableCard({
           maxFontSizeMultiplier={1.5}
           className={cn('font-medium', isCountStacked ? 'text-sm' : 'text-[15px]')}
         >
-          {`${checkedCount}/${totalCount}`}
+          {t('common.fraction', { checkedCount, totalCount })}
         </Text>
         <ProgressRing checkedCount={checkedCount} totalCount={totalCount} color={table.color} />
       </View>

@@ -1,9 +1,9 @@
 import { FlashList } from '@shopify/flash-list'
-import { impactAsync } from 'expo-haptics'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import type { TableSummary } from '@/db/tableSummaryRepository'
 import { useOpenTable } from '@/features/navigation/useOpenTable'
+import { playLightHaptic } from '@/platform/haptics'
 import { NEW_TABLE_BUTTON_OFFSET, NewTableButton } from './NewTableButton'
 import { SearchButton } from './SearchButton'
 import { useShowTableActions } from './TableActionsProvider'
@@ -19,7 +19,7 @@ export function TableList({ summaries, selectedTableId }: TableListProps): React
   const showTableActions = useShowTableActions()
 
   function handleLongPress({ table }: TableSummary): void {
-    void impactAsync()
+    playLightHaptic()
     showTableActions(table)
   }
 

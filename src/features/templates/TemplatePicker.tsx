@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list'
 import Grid2x2Plus from 'lucide-react-native/icons/grid-2x2-plus'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { Keyboard, View } from 'react-native'
 import { Icon } from '@/components/ui/Icon'
 import { getListPosition, ListRow, type ListRowProps } from '@/components/ui/ListRow'
 import { SectionLabel } from '@/components/ui/Section'
@@ -61,6 +61,7 @@ export function TemplatePicker({ selectedId, onSelect, header }: TemplatePickerP
       data={options}
       keyExtractor={({ id }) => id ?? 'blank'}
       keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 24 }}
       ListHeaderComponent={

@@ -28,6 +28,7 @@ export const backup = {
     submit: 'Restore',
     restoring: 'Restoring the backup',
     copySuffix: ' (backup)',
+    copyName: '{{name}} (backup)',
     nothingTitle: 'Nothing to restore',
     nothingMessage: 'You already have every table and template in this backup.',
     tableCount_one: '{{count, number}} table',

@@ -95,11 +95,11 @@ export const builtInTemplates = {
     categoryLabel: 'Stage',
     itemLabel: 'Step',
     groups: {
-      Floor: ['1. Turn the sign', '2. See the last customer out', '3. Lock the front door'],
-      Register: ['4. Count the cash', '5. Print the sales report', '6. Put the cash in the safe'],
-      Clean: ['7. Wipe counters', '8. Sweep and mop', '9. Take out the trash'],
-      Handover: ['10. Restock for the morning', '11. Leave a note for the next shift'],
-      'Lock up': ['12. Lock the back door', '13. Lights and equipment off', '14. Set the alarm'],
+      '1. Floor': ['Turn the sign', 'See the last customer out', 'Lock the front door'],
+      '2. Register': ['Count the cash', 'Print the sales report', 'Put the cash in the safe'],
+      '3. Clean': ['Wipe counters', 'Sweep and mop', 'Take out the trash'],
+      '4. Prep': ['Restock for the morning', 'Leave a note for the next shift'],
+      '5. Lock up': ['Lock the back door', 'Lights and equipment off', 'Set the alarm'],
     },
   },
 }

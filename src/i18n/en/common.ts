@@ -17,6 +17,8 @@ export const common = {
   rowCount_other: '{{count, number}} rows',
   moreRows: 'and {{count, number}} more',
   progress: '{{checkedCount, number}} of {{totalCount, number}} checked',
+  fraction: '{{checkedCount, number}}/{{totalCount, number}}',
+  number: '{{value, number}}',
   discard: {
     title: 'Discard changes?',
     message: 'What you entered here hasn’t been saved.',

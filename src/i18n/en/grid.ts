@@ -39,7 +39,7 @@ export const grid = {
     nextRow: 'Next row',
     paste: 'Paste',
     deleteRow: 'Delete row',
-    overLimit: '{{length}} of {{maxLength}} characters. The rest won’t be saved.',
+    overLimit: '{{length, number}} of {{maxLength}} characters. The rest won’t be saved.',
   },
   paste: {
     title_one: 'Add {{count, number}} row?',
@@ -72,7 +72,11 @@ export const grid = {
     message: 'Type your first item, or paste a list from a note or a spreadsheet.',
     paste: 'Paste a list',
   },
-  allHidden: { title: 'Nothing left', message: 'Every row here is checked and hidden.' },
+  allHidden: {
+    title: 'Nothing left',
+    message: 'Every row here is checked and hidden.',
+    showAll: 'Show all categories',
+  },
   removed: {
     title: 'Table removed',
     message: 'This table was deleted, possibly on another device. History keeps it for 30 days.',

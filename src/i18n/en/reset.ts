@@ -1,7 +1,7 @@
 export const reset = {
   title: 'Auto reset',
   announcement_one: '“{{name}}” was reset',
-  announcement_other: '{{count}} tables were reset',
+  announcement_other: '{{count, number}} tables were reset',
   modes: { off: 'Off', daily: 'Daily', weekly: 'Weekly', monthly: 'Monthly' },
   form: {
     mode: 'Clear checks',
