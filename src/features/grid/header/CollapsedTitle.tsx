@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
 import { TableIcon } from '@/components/ui/TableIcon'
 import { Text } from '@/components/ui/Text'
 import { useGridState } from '../state/useGrid'
@@ -6,6 +7,7 @@ import { useProgress } from './useProgress'
 
 /** The title as the navigation bar shows it while the keyboard is up. */
 export function CollapsedTitle(): ReactNode {
+  const { t } = useTranslation()
   const { icon, color, name } = useGridState((state) => state.view.table)
   const { checkedCount, totalCount } = useProgress()
   return (
@@ -14,7 +16,9 @@ export function CollapsedTitle(): ReactNode {
       <Text role="heading" variant="cardTitle" numberOfLines={1} className="shrink">
         {name}
       </Text>
-      <Text variant="caption" isTabular>{`${checkedCount}/${totalCount}`}</Text>
+      <Text variant="caption" isTabular>
+        {t('common.fraction', { checkedCount, totalCount })}
+      </Text>
     </>
   )
 }

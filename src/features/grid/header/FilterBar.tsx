@@ -13,7 +13,7 @@ function AllChip(): ReactNode {
   const { t } = useTranslation()
   const grid = useGrid()
   const chip = useGridState(({ view }) => ({
-    count: view.totalCount,
+    count: view.totalCount - (view.table.hideChecked ? view.checkedCount : 0),
     isSelected: view.filterCategory === null,
   }))
   return (

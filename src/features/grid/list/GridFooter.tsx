@@ -3,13 +3,13 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 import { Button } from '@/components/ui/Button'
-import { EmptyState } from '@/components/ui/EmptyState'
 import { Icon } from '@/components/ui/Icon'
 import { Text } from '@/components/ui/Text'
 import { useTheme } from '@/design/ThemeProvider'
 import { editDraftRow } from '../editor/editorActions'
 import { useGrid, useGridState } from '../state/useGrid'
 import { changeView } from '../state/viewActions'
+import { AllRowsHidden } from './AllRowsHidden'
 import { COLUMN_CLASSES } from './columnClasses'
 
 export function GridFooter(): ReactNode {
@@ -52,13 +52,7 @@ export function GridFooter(): ReactNode {
           />
         </View>
       )}
-      {!hasVisibleRows && (
-        <EmptyState
-          illustration="done"
-          title={t('grid.allHidden.title')}
-          message={t('grid.allHidden.message')}
-        />
-      )}
+      {!hasVisibleRows && <AllRowsHidden />}
     </View>
   )
 }

@@ -93,3 +93,9 @@ test('a marked row is visible although checked rows are hidden', () => {
 
   expect(view.visibleRowIds).toEqual(['milk', 'bread', 'eggs'])
 })
+
+test('a category does not count its hidden rows', () => {
+  expect(deriveGridView(createInput({ hideChecked: true })).categories.get('Bakery').rowCount).toBe(
+    0,
+  )
+})

@@ -42,8 +42,9 @@ function reuseSortOrder({ table, rowsById }: EditedContent, previous?: GridView)
 
 function summarizeCategories(table: TableRecord, rows: Iterable<Row>): GridView['categories'] {
   const rowCounts = new Map<string, number>()
-  for (const { category } of rows) {
-    if (category !== '') rowCounts.set(category, (rowCounts.get(category) ?? 0) + 1)
+  for (const { category, checked } of rows) {
+    const increment = table.hideChecked && checked ? 0 : 1
+    if (category !== '') rowCounts.set(category, (rowCounts.get(category) ?? 0) + increment)
   }
   const colors = assignCategoryColors(rowCounts.keys(), table.categoryColors)
   return new Map(

@@ -34,6 +34,7 @@ export interface GridInput {
 
 export interface CategorySummary {
   color: PaletteColor
+  /** Excludes checked rows while they are hidden. */
   rowCount: number
 }
 

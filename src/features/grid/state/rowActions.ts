@@ -10,13 +10,14 @@ import type { PendingEdit } from './gridState'
 
 const RECENT_CHECK_MILLISECONDS = 900
 
+/** Rows checked in quick succession are hidden together, so the list never shifts between taps. */
 function markRecentlyChecked(grid: Grid, rowId: string): void {
-  const getRowIds = (): string[] => grid.store.getState().recentlyCheckedRowIds
-  grid.store.setState({ recentlyCheckedRowIds: [...getRowIds(), rowId] })
-  setTimeout(
-    () => updateGrid(grid, { recentlyCheckedRowIds: getRowIds().slice(1) }),
-    RECENT_CHECK_MILLISECONDS,
-  )
+  const rowIds = [...grid.store.getState().recentlyCheckedRowIds, rowId]
+  grid.store.setState({ recentlyCheckedRowIds: rowIds })
+  setTimeout(() => {
+    const isLatestCheck = grid.store.getState().recentlyCheckedRowIds === rowIds
+    if (isLatestCheck) updateGrid(grid, { recentlyCheckedRowIds: [] })
+  }, RECENT_CHECK_MILLISECONDS)
 }
 
 function createCheckEdit(rowIds: string[], checked: boolean): PendingEdit {
