@@ -21,10 +21,33 @@ describe('parseRows', () => {
     ['of 1 and 0', '1\tDairy\tMilk\n0\tBakery\tRolls'],
     ['from a German spreadsheet', 'WAHR\tDairy\tMilk\nFALSCH\tBakery\tRolls'],
     ['under a header', 'Done\tCategory\tItem\nTRUE\tDairy\tMilk\nFALSE\tBakery\tRolls'],
+    ['under a header with the item first', 'Item\tCategory\tDone\nMilk\tDairy\tx\nRolls\tBakery\t'],
     ['in a code fence', '```tsv\nTRUE\tDairy\tMilk\nFALSE\tBakery\tRolls\n```'],
     ['between empty columns', '\tTRUE\t\tDairy\tMilk\t\n\tFALSE\t\tBakery\tRolls\t'],
   ])('reads a check column %s', (_, text) => {
     expect(parseRows(text)).toEqual([MILK, ROLLS])
+  })
+
+  test('reads one row under a header', () => {
+    expect(parseRows('Packed\tCategory\tItem\nTRUE\tDairy\tMilk')).toEqual([MILK])
+  })
+
+  test('takes the checks from the labeled one of two yes-or-no columns', () => {
+    const rows = parseRows('Item\tUrgent\tDone\nMilk\tno\tyes\nRolls\tyes\tno')
+
+    expect(rows.map((row) => row.checked)).toEqual([true, false])
+  })
+
+  test('keeps a line under a header that has only a category', () => {
+    expect(parseItems('Done\tCategory\tItem\n\tDairy\t\nx\t\tMilk')).toEqual(['Dairy', 'Milk'])
+  })
+
+  test('reads a checkbox after a step number', () => {
+    expect(parseRows('1. [x] Close')).toEqual([{ checked: true, category: '', item: '1. Close' }])
+  })
+
+  test.each(['o', '§'])('does not read the Word bullet %s as a category', (bullet) => {
+    expect(parseRows(`${bullet}\tPegs`)).toEqual([{ checked: false, category: '', item: 'Pegs' }])
   })
 
   test('keeps a column of ones as quantities', () => {
@@ -62,6 +85,7 @@ describe('parseRows', () => {
     '[] Milk',
     '▪️ Milk',
     '✅ Milk',
+    '🔲 Milk',
     '-\u00a0[\u00a0]\u00a0Milk',
   ])('strips the marker of %s', (text) => {
     expect(parseItems(text)).toEqual(['Milk'])
@@ -84,6 +108,16 @@ describe('parseRows', () => {
 
   test.each(['a', ' ', '"', '*'])('keeps a 5 MB line of %j whole', (character) => {
     expect(parseRows(`a${character.repeat(5_000_000)}z`)[0]?.item.length).toBe(5_000_002)
+  })
+
+  test('never throws for any grid of labels, check values and text', () => {
+    const cell = fc.constantFrom('', 'Done', 'Packed', 'Category', 'Item', '✓', 'x', 'no', 'maybe')
+    const line = fc.array(cell, { maxLength: 4 }).map((cells) => cells.join('\t'))
+    const property = fc.property(fc.array(line, { maxLength: 5 }), (lines) => {
+      expect(() => parseRows(lines.join('\n'))).not.toThrow()
+    })
+
+    fc.assert(property, { seed: 1, numRuns: 5000 })
   })
 
   test('returns trimmed, single-line, non-empty items for any text', () => {

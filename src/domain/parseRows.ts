@@ -1,18 +1,18 @@
-import { countFilledCells, getFilledColumns, joinCells, type CellGrid } from './formats/cellGrid'
-import { getCheckValueRatio, parseCheckCell } from './formats/checkColumn'
+import { countFilledCells, joinCells, type CellGrid } from './formats/cellGrid'
+import { parseCheckCell } from './formats/checkColumn'
+import { getColumnRoles } from './formats/gridColumns'
 import { isKnownHeader } from './formats/gridHeader'
 import { parseListItem } from './formats/listMarkers'
+import { parseGridLine } from './formats/parseGrid'
+import { getPasteLayout, type PasteLayout } from './formats/pasteLayout'
 import { splitPastedText } from './formats/splitPastedText'
 import type { RowContent } from './row'
 
 /** Word processors put a tab after the number of a list item. */
 const STEP_NUMBER = /^\(?(?:\d{1,4}(?:\.\d{1,4}){0,3}|[a-z]|[ivx]{2,4})[.)]$/i
 
-function isCheckColumn(cells: string[]): boolean {
-  const [firstCell = '', ...otherCells] = cells
-  const hasLabel = parseCheckCell(firstCell) === null && otherCells.length > 1
-  return getCheckValueRatio(hasLabel ? otherCells : cells) === 1
-}
+/** Word copies its second-level and third-level bullets as these letters, followed by a tab. */
+const WORD_BULLET = /^[o§]$/
 
 function removeIndentation(cells: string[]): string[] {
   const startIndex = cells.findIndex((cell) => cell !== '')
@@ -23,7 +23,8 @@ function removeIndentation(cells: string[]): string[] {
 function parseTextCells(cells: string[], isChecked: boolean): RowContent {
   const [firstCell = '', ...otherCells] = cells
   const first = parseListItem(firstCell)
-  const isMarkerCell = firstCell !== '' && first.text === ''
+  const isWordBullet = otherCells.length > 0 && WORD_BULLET.test(firstCell)
+  const isMarkerCell = isWordBullet || (firstCell !== '' && first.text === '')
   const stepNumber = STEP_NUMBER.test(first.text) ? first.text : ''
   const textCells = isMarkerCell || stepNumber !== '' ? otherCells : [first.text, ...otherCells]
   const [category = '', ...itemCells] =
@@ -32,26 +33,7 @@ function parseTextCells(cells: string[], isChecked: boolean): RowContent {
   return { checked: isChecked || first.checked, category, item }
 }
 
-interface ColumnLayout {
-  /** -1 if there is no check column. */
-  checkIndex: number
-  /** The indexes of the columns that have text. */
-  filledIndexes: Set<number>
-  /** In a spreadsheet range a leading tab is an empty cell. In a note it is indentation. */
-  isRange: boolean
-}
-
-function getColumnLayout(grid: CellGrid): ColumnLayout {
-  const lines = grid.filter((cells) => countFilledCells(cells) > 1)
-  const columns = getFilledColumns(lines)
-  return {
-    checkIndex: [...columns].find(([, cells]) => isCheckColumn(cells))?.[0] ?? -1,
-    filledIndexes: new Set(columns.keys()),
-    isRange: lines.every((cells) => cells.length === lines[0]?.length),
-  }
-}
-
-function parseLine(cells: string[], layout: ColumnLayout): RowContent {
+function parseLine(cells: string[], layout: PasteLayout): RowContent {
   const checked = parseCheckCell(cells[layout.checkIndex] ?? '')
   const otherCells = cells.filter((cell, index) =>
     index === layout.checkIndex ? checked === null : cell !== '' || layout.filledIndexes.has(index),
@@ -60,17 +42,26 @@ function parseLine(cells: string[], layout: ColumnLayout): RowContent {
   return parseTextCells(isAligned ? otherCells : removeIndentation(otherCells), checked === true)
 }
 
+function parseLines(grid: CellGrid): RowContent[] {
+  const layout = getPasteLayout(grid)
+  const [header = [], ...body] = grid
+  // Above a check column, a line of column labels cannot be a row.
+  if (layout.checkIndex !== -1 && isKnownHeader(header)) {
+    const roles = getColumnRoles(header, body, layout.checkIndex)
+    return body.map((cells) => parseGridLine(cells, roles))
+  }
+  return grid.map((cells) =>
+    cells.length > 1 ? parseLine(cells, layout) : parseTextCells(cells, false),
+  )
+}
+
 /**
  * Reads pasted or shared text as one row per line that has text. It takes linear time and applies
  * no length limit.
  */
 export function parseRows(text: string): RowContent[] {
-  const grid = splitPastedText(text)
-  const layout = getColumnLayout(grid)
-  // Above a check column, a line of column labels cannot be a row.
-  const hasHeader = layout.checkIndex !== -1 && isKnownHeader(grid[0] ?? [])
-  return grid
-    .slice(hasHeader ? 1 : 0)
-    .map((cells) => (cells.length > 1 ? parseLine(cells, layout) : parseTextCells(cells, false)))
+  // A line with one text cell is an item, whichever column holds it.
+  return parseLines(splitPastedText(text))
+    .map((row) => (row.item === '' ? { ...row, category: '', item: row.category } : row))
     .filter((row) => row.item !== '')
 }

@@ -38,6 +38,15 @@ describe('parseTableFile with CSV', () => {
     ['a repeated header', 'Done,Type,Item\nx,Dairy,Milk\nDone,Type,Item\n,Bakery,Rolls'],
     ['a line of dashes', 'Done,Category,Item\n-,---,-\nx,Dairy,Milk\n,Bakery,Rolls'],
     ['a total line', 'Done,Category,Item\nx,Dairy,Milk\n,Bakery,Rolls\nTotal,,2'],
+    ['check and cross marks', 'Dairy,Milk,✅\nBakery,Rolls,❌'],
+    [
+      'an export’s header in another order',
+      'checked,item,category\ntrue,Milk,Dairy\nfalse,Rolls,Bakery',
+    ],
+    [
+      'an export’s columns swapped in Excel',
+      '\ufeffchecked,Item,Category\r\nTRUE,Milk,Dairy\r\nFALSE,Rolls,Bakery',
+    ],
     ['a code fence', '```csv\ntrue,Dairy,Milk\nfalse,Bakery,Rolls\n```'],
   ])('reads a file with %s', (_, text) => {
     expect(parseCsvRows(text)).toEqual(['Dairy/Milk*', 'Bakery/Rolls'])
@@ -54,6 +63,12 @@ describe('parseTableFile with CSV', () => {
     ['categories and items', 'Dairy,Milk\n,Rolls\nJam', ['Dairy/Milk', 'Rolls', 'Jam']],
     ['items and checks', 'Milk,x\nRolls,', ['Milk*', 'Rolls']],
     ['items and quantities', 'Milk,1\nRolls,1', ['Milk 1', 'Rolls 1']],
+    ['items and prices', 'Milk;$2.50\nRolls;1,20 €', ['Milk $2.50', 'Rolls 1,20 €']],
+    ['labeled quantities first', 'Qty,Unit,Item\n2,lb,Apples', ['2 lb Apples']],
+    ['checks, items and quantities', 'checked,item,quantity\ntrue,Milk,2', ['Milk 2*']],
+    ['Type before Category', 'Item,Type,Category\nMilk,whole,Dairy', ['Dairy/Milk whole']],
+    ['a label as the third item', 'Milk\nEggs\nTasks\nJam', ['Milk', 'Eggs', 'Tasks', 'Jam']],
+    ['two generic labels as a later row', 'Hotel,Phone\nRoom,Name', ['Hotel/Phone', 'Room/Name']],
     ['extra columns', 'Item,Size,Aisle\nMilk,2 l,Dairy', ['Dairy/Milk 2 l']],
     ['commas between semicolons', 'Dairy;Milk, whole', ['Dairy/Milk, whole']],
     ['semicolons between commas', 'Dairy,Milk; whole', ['Dairy/Milk; whole']],
@@ -63,6 +78,35 @@ describe('parseTableFile with CSV', () => {
     ['status words as categories', 'Open,Lights\nClose,Lock', ['Open/Lights', 'Close/Lock']],
   ])('reads %s', (_, text, expected) => {
     expect(parseCsvRows(text)).toEqual(expected)
+  })
+
+  test.each([
+    [
+      'Todoist',
+      [
+        'TYPE,CONTENT,DESCRIPTION,PRIORITY,INDENT,AUTHOR,RESPONSIBLE,DATE,DATE_LANG,TIMEZONE',
+        'meta,view_style=list,,,,,,,,',
+        'task,Bags,,4,1,Ann (123),,,en,Europe/Berlin',
+        'section,Dairy,,,,,,,,',
+        'task,Milk,2 l,4,1,Ann (123),,Friday,en,Europe/Berlin',
+        'note,Organic,,,,Ann (123),,,,',
+        ',,,,,,,,,',
+      ],
+      ['Bags', 'Dairy/Milk 2 l Friday', 'Dairy/Organic'],
+    ],
+    ['Notion with tags', ['Name,Packed,Tags', 'Passport,Yes,Papers'], ['Papers/Passport*']],
+    [
+      'Notion with no finished task',
+      ['Name,Status', 'Mop,Not started', 'Dust,In progress'],
+      ['Mop', 'Dust'],
+    ],
+    [
+      'a Google Sheets template',
+      ['To Do,,1/2 completed', ',,', '✓,Date,Task', 'TRUE,,Mop', 'FALSE,,Dust', 'FALSE,,'],
+      ['Mop*', 'Dust'],
+    ],
+  ])('reads a file from %s', (_, lines, expected) => {
+    expect(parseCsvRows(lines.join('\n'))).toEqual(expected)
   })
 
   test.each([

@@ -29,6 +29,8 @@ describe('parseTableFile with Markdown', () => {
       '---\ntags: trip\n---\n<!-- note -->\n- Map\n\n***\n- Saw',
       ['Map', 'Saw'],
     ],
+    ['Obsidian links', '- [ ] [[Permit]] and [[Gear/Tent|tent]]', ['Permit and tent']],
+    ['a Notion callout', '<aside>\nLeave early\n\n</aside>', ['Leave early']],
     ['prose and quotes', 'Leave early\n> - [x] Map', ['Leave early', 'Map*']],
     ['a table', '| Item | Category | Done |\n|:--|---|---|\n| Rice | Food | [x] |', ['Food/Rice*']],
     ['a table without outer pipes', 'Item | Category\n--- | ---\nRice | Food', ['Food/Rice']],

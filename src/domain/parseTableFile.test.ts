@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs'
+import exportVersion1 from '../../test/fixtures/exportVersion1.json'
 import { formatRowNotation } from '../../test/tableHelpers'
 import { FileError, type FileProblem } from './formats/FileError'
 import { parseTableFile } from './parseTableFile'
@@ -13,22 +13,24 @@ describe('parseTableFile', () => {
     ],
     ['sheet.txt', 'Item\tCategory\nMilk\tDairy', ['Dairy/Milk']],
     ['sheet.TSV', 'Books\t"Dune" paperback\nDairy\tMilk', ['Books/"Dune" paperback', 'Dairy/Milk']],
+    ['note.txt', 'Stamps\nName, location\nTape', ['Stamps', 'Name, location', 'Tape']],
+    ['sheet.tsv', 'Salt, coarse\nOil, olive', ['Salt, coarse', 'Oil, olive']],
     ['note', 'Milk', ['Milk']],
   ])('reads %s with %j', (fileName, text, expected) => {
     expect(parseTableFile(fileName, text).rows.map(formatRowNotation)).toEqual(expected)
   })
 
-  test.each(['Gym bag.csv', 'Gym bag-2027-01-08.csv', 'Gym bag-2027-01-08 (1).csv'])(
-    'names the table after %s',
-    (fileName) => {
-      expect(parseTableFile(fileName, 'Towel').name).toBe('Gym bag')
-    },
-  )
+  test.each([
+    'Gym bag.csv',
+    'Gym bag-2027-01-08.csv',
+    'Gym bag-2027-01-08 (1).csv',
+    'Gym bag 1a2b3c4d5e6f47a8b9c0d1e2f3a4b5c6_all.csv',
+  ])('names the table after %s', (fileName) => {
+    expect(parseTableFile(fileName, 'Towel').name).toBe('Gym bag')
+  })
 
   test('opens a version 1 JSON export whole', () => {
-    const text = readFileSync('test/fixtures/exportVersion1.json', 'utf8')
-
-    expect(parseTableFile('export.json', text)).toEqual({
+    expect(parseTableFile('export.json', JSON.stringify(exportVersion1))).toEqual({
       name: 'Van inspection',
       icon: 'wrench',
       color: 'orange',

@@ -1,15 +1,17 @@
 import { FileError } from './formats/FileError'
 import { getExtension, getTableName } from './formats/fileName'
+import { isCsvExport } from './formats/formatCsv'
 import { normalizeText } from './formats/normalizeText'
 import { parseGrid } from './formats/parseGrid'
 import { parseJsonExport } from './formats/parseJsonExport'
 import { parseMarkdown } from './formats/parseMarkdown'
+import { isTodoistGrid, parseTodoistGrid } from './formats/parseTodoistGrid'
 import { findHeaderDelimiter, splitCsv } from './formats/splitCsv'
 import type { FileContent } from './formats/tableContent'
 import { MAX_LABEL_LENGTH, MAX_NAME_LENGTH } from './limits'
 import { parseRows } from './parseRows'
 import { DEFAULT_TABLE_VALUES } from './table'
-import { toSingleLine, truncateText } from './text'
+import { normalizeLine } from './text'
 
 export interface ParsedTable extends FileContent {
   name: string
@@ -17,17 +19,24 @@ export interface ParsedTable extends FileContent {
   itemLabel: string
 }
 
-function parseCsv(text: string): FileContent {
-  return parseGrid(splitCsv(text))
+function parseCsv(text: string, isExport: boolean): FileContent {
+  const grid = splitCsv(text)
+  return isTodoistGrid(grid) ? parseTodoistGrid(grid) : parseGrid(grid, isExport)
+}
+
+/** Commas and semicolons are text, unless a header shows that they separate the columns. */
+function parseTsv(text: string): FileContent {
+  return parseGrid(splitCsv(text, findHeaderDelimiter(text) ?? '\t'))
 }
 
 /** Spreadsheets also save their delimited text as `.txt`. */
 function parsePlainText(text: string): FileContent {
-  return findHeaderDelimiter(text) ? parseCsv(text) : { rows: parseRows(text) }
+  return findHeaderDelimiter(text) ? parseGrid(splitCsv(text)) : { rows: parseRows(text) }
 }
 
 const PARSERS = {
   csv: parseCsv,
+  tsv: parseTsv,
   markdown: parseMarkdown,
   json: parseJsonExport,
   text: parsePlainText,
@@ -37,7 +46,7 @@ type FileFormat = keyof typeof PARSERS
 
 const FORMATS_BY_EXTENSION = new Map<string, FileFormat>([
   ['csv', 'csv'],
-  ['tsv', 'csv'],
+  ['tsv', 'tsv'],
   ['md', 'markdown'],
   ['markdown', 'markdown'],
   ['json', 'json'],
@@ -54,10 +63,6 @@ export function getFileFormat(fileName: string): FileFormat {
   return format
 }
 
-function fitText(text: string | undefined, maxLength: number): string {
-  return truncateText(toSingleLine(text ?? ''), maxLength).trimEnd()
-}
-
 /**
  * Reads a CSV, TSV, Markdown, text or JSON file. The rows are not limited in number or length.
  * Throws a FileError if the file is unreadable or has no rows.
@@ -66,15 +71,15 @@ export function parseTableFile(fileName: string, text: string): ParsedTable {
   const parseText = PARSERS[getFileFormat(fileName)]
   // UTF-16 without a byte-order mark is valid UTF-8 that is full of null characters.
   if (text.includes('\0')) throw new FileError({ code: 'notUtf8' })
-  const content = parseText(normalizeText(text))
+  const content = parseText(normalizeText(text), isCsvExport(text))
   const rows = content.rows.filter((row) => row.item !== '' || row.category !== '')
   if (rows.length === 0) throw new FileError({ code: 'noRows' })
   const { categoryLabel, itemLabel } = DEFAULT_TABLE_VALUES
   return {
     ...content,
-    name: fitText(content.name || getTableName(fileName), MAX_NAME_LENGTH),
-    categoryLabel: fitText(content.categoryLabel, MAX_LABEL_LENGTH) || categoryLabel,
-    itemLabel: fitText(content.itemLabel, MAX_LABEL_LENGTH) || itemLabel,
+    name: normalizeLine(content.name || getTableName(fileName), MAX_NAME_LENGTH),
+    categoryLabel: normalizeLine(content.categoryLabel ?? '', MAX_LABEL_LENGTH) || categoryLabel,
+    itemLabel: normalizeLine(content.itemLabel ?? '', MAX_LABEL_LENGTH) || itemLabel,
     rows,
   }
 }

@@ -20,9 +20,13 @@ export function toSingleLine(text: string): string {
   return text.replace(/[\u0000-\u001f\u0085\u2028\u2029]+/g, ' ').trim()
 }
 
-/** Returns `text` as it is stored in `column`: one trimmed line within the length limit. */
+/** Returns `text` as it is stored: one trimmed line of at most `maxLength` code points. */
+export function normalizeLine(text: string, maxLength: number): string {
+  return truncateText(toSingleLine(text), maxLength).trimEnd()
+}
+
 export function normalizeCellText(column: TextColumn, text: string): string {
-  return truncateText(toSingleLine(text), MAX_CELL_LENGTHS[column]).trimEnd()
+  return normalizeLine(text, MAX_CELL_LENGTHS[column])
 }
 
 export function isCellTooLong(column: TextColumn, text: string): boolean {
@@ -45,7 +49,7 @@ export function normalizeTableText<Values extends Partial<TableDetails>>(values:
   for (const [field, maxLength] of MAX_TABLE_TEXT_LENGTHS) {
     const value = values[field]
     if (value === undefined) continue
-    const text = truncateText(toSingleLine(value), maxLength).trimEnd()
+    const text = normalizeLine(value, maxLength)
     if (text === '') throw new Error(`Table field "${field}" must not be blank`)
     result = { ...result, [field]: text }
   }

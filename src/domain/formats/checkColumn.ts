@@ -4,10 +4,7 @@ import { parseListItem } from './listMarkers'
 const CHECKED_WORD =
   /^(?:true|wahr|vrai|verdadero|verdadeiro|vero|waar|sant|prawda|истина|yes|y|ja|oui|s[ií]|sim|да|x|×|1|done|checked|completed?)$/i
 const UNCHECKED_WORD =
-  /^(?:false|falsch|faux|falso|onwaar|falskt|fałsz|ложь|no|n|nein|nee|non|não|нет|0|not done|unchecked|incomplete)$/i
-
-const CHECK_LABEL =
-  /^(?:is[ _]?)?(?:checked|checkbox|done|completed?|tick(?:ed)?|packed|bought|erledigt|fait|hecho)\??$/i
+  /^(?:false|falsch|faux|falso|onwaar|falskt|fałsz|ложь|no|n|nein|nee|non|não|нет|❌|0|not done|unchecked|incomplete)$/i
 
 /** Returns null if the trimmed `cell` is not a check value. An empty cell is unchecked. */
 export function parseCheckCell(cell: string): boolean | null {
@@ -20,10 +17,6 @@ export function parseCheckCell(cell: string): boolean | null {
 /** These are also plausible categories, so they mean unchecked only within a check column. */
 export function isUnfinishedStatus(cell: string): boolean {
   return /^(?:to[ -]?do|open|pending|not started|in progress|n\/a)$/i.test(cell)
-}
-
-export function isCheckLabel(cell: string): boolean {
-  return CHECK_LABEL.test(cell)
 }
 
 /** Numbers other than 0 and 1, or ones without a zero, are quantities and not checks. */

@@ -4,8 +4,8 @@ import { countCharacters, toSingleLine, truncateText } from '../text'
 const RESERVED_CHARACTERS = /[/\\:*?"<>|%#]/g
 const EXTENSION = /\.([a-z][a-z\d]{1,7})$/i
 
-/** The date of an export, and the counter that a second download adds. */
-const EXPORT_SUFFIX = /(?:-\d{4}-\d{2}-\d{2})?(?: ?\(\d\))?$/
+/** The date of an export or the page id of a Notion export, and the counter of a second download. */
+const EXPORT_SUFFIX = /(?:-\d{4}-\d{2}-\d{2}| [\da-f]{32}(?:_all)?)?(?: ?\(\d\))?$/
 
 const MAX_FILE_NAME_BYTE_COUNT = 255
 

@@ -10,3 +10,8 @@ export function formatCsv({ table, rows }: ExportSource): string {
   ]
   return `\ufeff${unparse(grid.map((cells) => cells.map(escapeFormula)))}\r\n`
 }
+
+/** Recognizes the output of `formatCsv`. A spreadsheet saves the checks as TRUE and FALSE. */
+export function isCsvExport(text: string): boolean {
+  return /^\ufeffchecked,.*\r\n(?:true|false),/.test(text)
+}

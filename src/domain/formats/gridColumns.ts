@@ -1,7 +1,14 @@
 import { getFilledColumns, type CellGrid } from './cellGrid'
-import { getCheckValueRatio, isCheckLabel, isUnfinishedStatus, parseCheckCell } from './checkColumn'
+import { getCheckValueRatio, isUnfinishedStatus, parseCheckCell } from './checkColumn'
+import {
+  isCategoryLabel,
+  isCheckLabel,
+  isIdLabel,
+  isItemLabel,
+  isQuantityLabel,
+  isSpecificLabel,
+} from './columnLabels'
 import { FileError } from './FileError'
-import { isCategoryLabel, isItemLabel } from './gridHeader'
 
 /** Column indexes. -1 means that the grid has no such column. */
 export interface ColumnRoles {
@@ -12,22 +19,19 @@ export interface ColumnRoles {
   idIndex: number
 }
 
-const ID_LABEL = /^(?:#|id|no\.?|nr\.?|index|row)$/i
-const NUMBER = /^[\d.,]+$/
-
-/** In an export the position decides, whatever the user named the two text columns. */
-function isExportHeader([checkLabel, ...labels]: string[]): boolean {
-  const isReordered = /^item,category$/i.test(labels.join())
-  return checkLabel === 'checked' && labels.length === 2 && !isReordered
-}
+const NUMBER = /^(?:[$€£¥] ?)?[\d.,]+(?:\s?[$€£¥])?$/
 
 function isCheckCandidate(label: string, cells: string[]): boolean {
-  if (isCategoryLabel(label) || isItemLabel(label)) return false
-  if (/^(?:check|status)$/i.test(label)) return cells.some((cell) => parseCheckCell(cell) !== null)
+  if (isCategoryLabel(label) || isItemLabel(label) || isQuantityLabel(label)) return false
+  if (/^(?:check|status)$/i.test(label)) {
+    return cells.every(isUnfinishedStatus) || cells.some((cell) => parseCheckCell(cell) !== null)
+  }
   return getCheckValueRatio(cells.filter((cell) => !isUnfinishedStatus(cell))) > 0.5
 }
 
-function findCheckIndex(header: string[], columns: Map<number, string[]>): number {
+/** Returns -1 if no column holds checks. Throws a FileError if several unlabeled columns could. */
+export function findCheckIndex(header: string[], body: CellGrid): number {
+  const columns = getFilledColumns(body)
   const labeledIndex = header.findIndex(isCheckLabel)
   if (labeledIndex !== -1 || columns.size < 2) return labeledIndex
   const candidates = [...columns].filter(([index, cells]) =>
@@ -39,30 +43,26 @@ function findCheckIndex(header: string[], columns: Map<number, string[]>): numbe
 
 function findIdIndex(header: string[], body: CellGrid): number {
   const hasUnlabeledNumbers = header[0] === '' && body.every(([cell = '']) => NUMBER.test(cell))
-  return hasUnlabeledNumbers ? 0 : header.findIndex((label) => ID_LABEL.test(label))
+  return hasUnlabeledNumbers ? 0 : header.findIndex(isIdLabel)
 }
 
-/** Beside "Item" or "Task", a label such as "Name" belongs to another column. */
-function findLabeledItemIndex(header: string[]): number {
-  const index = header.findIndex((label) => /^(?:item|task)s?$/i.test(label))
-  return index === -1 ? header.findIndex(isItemLabel) : index
+/** Beside "Item" or "Category", a label such as "Name" or "Type" belongs to another column. */
+function findLabelIndex(header: string[], isLabel: (cell: string) => boolean): number {
+  const index = header.findIndex((cell) => isLabel(cell) && isSpecificLabel(cell))
+  return index === -1 ? header.findIndex(isLabel) : index
 }
 
 /** Assigns roles by the labels of `header`, which may be empty, and then by content and position. */
-export function getColumnRoles(header: string[], body: CellGrid): ColumnRoles {
-  if (isExportHeader(header)) return { checkIndex: 0, categoryIndex: 1, itemIndex: 2, idIndex: -1 }
-
-  const columns = getFilledColumns(body)
-  const checkIndex = findCheckIndex(header, columns)
+export function getColumnRoles(header: string[], body: CellGrid, checkIndex: number): ColumnRoles {
   const idIndex = findIdIndex(header, body)
-  const textIndexes = [...columns]
+  const [firstIndex = -1, secondIndex = -1] = [...getFilledColumns(body)]
     .filter(([, cells]) => !cells.every((cell) => NUMBER.test(cell)))
     .map(([index]) => index)
     .filter((index) => index !== checkIndex && index !== idIndex)
-  const [firstIndex = -1, secondIndex = -1] = textIndexes
+    .filter((index) => !isQuantityLabel(header[index] ?? ''))
 
-  let itemIndex = findLabeledItemIndex(header)
-  let categoryIndex = header.findIndex(isCategoryLabel)
+  let itemIndex = findLabelIndex(header, isItemLabel)
+  let categoryIndex = findLabelIndex(header, isCategoryLabel)
   if (categoryIndex === -1 && secondIndex !== -1 && firstIndex !== itemIndex) {
     categoryIndex = firstIndex
   }

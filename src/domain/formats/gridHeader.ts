@@ -1,26 +1,31 @@
 import { MAX_ROW_COUNT } from '../limits'
 import { countFilledCells, getFilledColumns, type CellGrid } from './cellGrid'
-import { getCheckValueRatio, isCheckLabel, parseCheckCell } from './checkColumn'
-
-const CATEGORY_LABEL =
-  /^(?:category|categories|group|section|type|room|area|aisle|department|location|kategorie|catégorie|categor[ií]a|категория|カテゴリー?)$/i
-const ITEM_LABEL =
-  /^(?:(?:item|task|product)(?:s|[ _]?name)?|name|title|description|to[ -]?do|artikel|aufgabe|article|tâche|artículo|tarea|название|項目)$/i
+import { getCheckValueRatio, parseCheckCell } from './checkColumn'
+import { isCategoryLabel, isCheckLabel, isItemLabel, isSpecificLabel } from './columnLabels'
 
 /** The header is among this many leading lines. */
-export const HEADER_SEARCH_LINE_COUNT = 12
+const HEADER_SEARCH_LINE_COUNT = 12
 
-export function isCategoryLabel(cell: string): boolean {
-  return CATEGORY_LABEL.test(cell)
-}
+const CHECK_MARK = /^[✓✔☑✅]\ufe0f?$/
 
-export function isItemLabel(cell: string): boolean {
-  return ITEM_LABEL.test(cell)
-}
-
-/** Tells whether `cells` name at least two of the three columns, which a line of data does not. */
+/** Tells whether `cells` name at least two of the three columns. */
 export function isKnownHeader(cells: string[]): boolean {
-  return [isCheckLabel, isCategoryLabel, isItemLabel].filter((test) => cells.some(test)).length > 1
+  const labelTests = [isCheckLabel, isCategoryLabel, isItemLabel]
+  if (labelTests.filter((isLabel) => cells.some(isLabel)).length > 1) return true
+  // Spreadsheet templates label the check column with a check mark, which is also a check value.
+  return (
+    cells.some((cell) => CHECK_MARK.test(cell)) &&
+    cells.some((cell) => /^(?:item|task)$/i.test(cell))
+  )
+}
+
+/** The lines above a header are skipped, so a header below line 1 needs a specific label. */
+export function findKnownHeaderIndex(grid: CellGrid): number {
+  return grid
+    .slice(0, HEADER_SEARCH_LINE_COUNT)
+    .findIndex(
+      (cells, index) => isKnownHeader(cells) && (index === 0 || cells.some(isSpecificLabel)),
+    )
 }
 
 /** Tells whether `cell` is the label of a check column whose non-empty cells are `column`. */
@@ -33,20 +38,19 @@ function isLabelOfChecks(cell: string, column: string[]): boolean {
   )
 }
 
+/** In a single column, only one title line can be told apart from the items. */
+function findSingleColumnHeaderIndex([firstCells = [], secondCells = []]: CellGrid): number {
+  if (firstCells.some(isItemLabel)) return 0
+  return /^(?:item|task)s?$/i.test(secondCells.join('')) ? 1 : -1
+}
+
 /** Returns the index of the header among the non-empty lines of `grid`, or -1 if it has none. */
 export function findHeaderIndex(grid: CellGrid): number {
   const lines = grid.slice(0, HEADER_SEARCH_LINE_COUNT)
-  const knownIndex = lines.findIndex(isKnownHeader)
   const firstIndex = lines.findIndex((cells) => countFilledCells(cells) > 1)
   const firstCells = lines[firstIndex]
-  if (!firstCells) {
-    // In a single column, a label such as "Title" below the first line is more likely an item.
-    return lines.findIndex((cells, index) =>
-      index === 0
-        ? cells.some(isItemLabel)
-        : index < 4 && /^(?:item|task)s?$/i.test(cells.join('')),
-    )
-  }
+  if (!firstCells) return findSingleColumnHeaderIndex(lines)
+  const knownIndex = findKnownHeaderIndex(lines)
   // An export starts with its header, even if one of its rows reads like another.
   if (knownIndex !== -1 && firstCells[0] !== 'checked') return knownIndex
   const columns = getFilledColumns(grid.slice(firstIndex + 1, MAX_ROW_COUNT))

@@ -11,7 +11,9 @@ const SIGN_BULLET = /^(?:[-–—*+](?=\s|$)|[-–—](?![-–—>]|[.,]?\d)|\*(
 
 /** Brackets before a parenthesis are a Markdown link. */
 const CHECKED_BOX = /^(?:\[ ?[xX×✓✔] ?\](?!\()|[☑☒✓✔✅√]\ufe0f?)/
-const UNCHECKED_BOX = /^(?:\[\s{0,3}\](?!\()|[☐□▢◻⬜❏❑❒◯\uf06f\uf0a8]\ufe0f?)/
+const UNCHECKED_BOX = /^(?:\[\s{0,3}\](?!\()|[☐□▢◻⬜❏❑❒◯\uf06f\uf0a8]\ufe0f?|🔲)/
+
+const STEP_PREFIX = /^\d{1,4}[.)] +/
 
 interface ListItem {
   checked: boolean
@@ -34,10 +36,16 @@ function removePrefix(text: string, pattern: RegExp): string | null {
   return match && trimPadding(text.slice(match[0].length))
 }
 
-/** Removes one leading bullet and then one checkbox from the trimmed `line`. */
-export function parseListItem(line: string): ListItem {
-  const text = removePrefix(line, SYMBOL_BULLET) ?? removePrefix(line, SIGN_BULLET) ?? line
+function parseCheckbox(text: string): ListItem {
   const checkedText = removePrefix(text, CHECKED_BOX)
   if (checkedText !== null) return { checked: true, text: checkedText }
   return { checked: false, text: removePrefix(text, UNCHECKED_BOX) ?? text }
+}
+
+/** Removes one leading bullet and then one checkbox from the trimmed `line`. A step number stays. */
+export function parseListItem(line: string): ListItem {
+  const content = removePrefix(line, SYMBOL_BULLET) ?? removePrefix(line, SIGN_BULLET) ?? line
+  const stepPrefix = STEP_PREFIX.exec(content)?.[0] ?? ''
+  const { checked, text } = parseCheckbox(content.slice(stepPrefix.length))
+  return { checked, text: `${stepPrefix}${text}`.trimEnd() }
 }

@@ -12,6 +12,7 @@ const HEADING = /^(?:#{2,6}(?!#)|#(?=\s|$))/
 const BOLD_LINE = /^\*\*([^*]{1,60}?):?\*\*:?$/
 const HEADING_UNDERLINE = /^(?:={3,}|-{3,})$/
 const RULE_OR_FENCE = /^(?:[-*_=][-*_= ]{2,}|(?:```|~~~)\w*)$/
+const BLOCK_TAG = /^<\/?(?:aside|details|div|br) ?\/?>$/
 const LIST_MARKER = /^(?:[-*+•]|\d{1,4}[.)]|\[[ xX]?\])(?:\s|$)/
 const TABLE_DIVIDER = /^[|: ]*-[-|: ]*$/
 
@@ -23,7 +24,7 @@ function splitTableLine(line: string): string[] {
 }
 
 function createBlock(line: string): MarkdownBlock | null {
-  if (line === '' || RULE_OR_FENCE.test(line)) return null
+  if (line === '' || RULE_OR_FENCE.test(line) || BLOCK_TAG.test(line)) return null
   const level = HEADING.exec(line)?.[0].length
   if (level) return { type: 'heading', level, text: line.slice(level).replace(/ #+$/, '').trim() }
   const boldText = BOLD_LINE.exec(line)?.[1]

@@ -4,7 +4,7 @@ import { truncateText } from '../text'
 import { countFilledCells, joinCells, type CellGrid } from './cellGrid'
 import { isUnfinishedStatus, parseCheckCell } from './checkColumn'
 import { FileError } from './FileError'
-import { getColumnRoles, type ColumnRoles } from './gridColumns'
+import { findCheckIndex, getColumnRoles, type ColumnRoles } from './gridColumns'
 import { findHeaderIndex } from './gridHeader'
 import { parseListItem } from './listMarkers'
 import type { FileContent } from './tableContent'
@@ -12,6 +12,7 @@ import type { FileContent } from './tableContent'
 const SEPARATOR_LINE = /^-*$/
 const TOTAL_LINE = /^(?:grand )?totals?:? [\d.,$€£ ]+$/i
 const MAX_EXCERPT_LENGTH = 40
+const EXPORT_ROLES: ColumnRoles = { checkIndex: 0, categoryIndex: 1, itemIndex: 2, idIndex: -1 }
 
 function parseCheck(cell: string, item: string): boolean {
   const checked = isUnfinishedStatus(cell) ? false : parseCheckCell(cell)
@@ -23,7 +24,8 @@ function parseCheck(cell: string, item: string): boolean {
   })
 }
 
-function parseLine(cells: string[], roles: ColumnRoles): RowContent {
+/** Extra columns join the item. Throws a FileError if a row has an unknown check value. */
+export function parseGridLine(cells: string[], roles: ColumnRoles): RowContent {
   const checkCell = cells[roles.checkIndex] ?? ''
   // A line of text alone starts in the first column, whichever role that column has.
   const isLoneText =
@@ -50,22 +52,34 @@ function removePreamble(grid: CellGrid): CellGrid {
   return titleCount === 0 || hasTitle ? grid.slice(startIndex) : grid
 }
 
-/** Reads the `lines` under `header`, which may be empty. Extra columns join the item. */
-export function parseGridBody(header: string[], lines: CellGrid): FileContent {
+/**
+ * Under the header of an export, the position decides, whatever the user named the text columns.
+ * If another program wrote the file, "Item" as the first of them means that the order differs.
+ */
+function hasExportColumns([checkLabel, ...labels]: string[], isExport: boolean): boolean {
+  const isItemFirst = !isExport && /^items?$/i.test(labels[0] ?? '')
+  return checkLabel === 'checked' && labels.length === 2 && !isItemFirst
+}
+
+/** Reads the `lines` under `header`, which may be empty. */
+export function parseGridBody(header: string[], lines: CellGrid, isExport = false): FileContent {
   // A sheet that is laid out for printing repeats its header.
   const body = lines.filter((cells) => cells.some((cell, index) => cell !== header[index]))
-  const roles = getColumnRoles(header, body.slice(0, MAX_ROW_COUNT))
+  const sample = body.slice(0, MAX_ROW_COUNT)
+  const roles = hasExportColumns(header, isExport)
+    ? EXPORT_ROLES
+    : getColumnRoles(header, sample, findCheckIndex(header, sample))
   return {
     categoryLabel: header[roles.categoryIndex],
     itemLabel: header[roles.itemIndex],
-    rows: body.map((cells) => parseLine(cells, roles)),
+    rows: body.map((cells) => parseGridLine(cells, roles)),
   }
 }
 
 /** Reads spreadsheet cells, without the lines above the header and a final total. */
-export function parseGrid(grid: CellGrid): FileContent {
+export function parseGrid(grid: CellGrid, isExport = false): FileContent {
   const lines = removePreamble(grid).filter((cells) => !SEPARATOR_LINE.test(cells.join('')))
   if (TOTAL_LINE.test(joinCells(lines.at(-1) ?? []))) lines.pop()
   const headerIndex = findHeaderIndex(lines)
-  return parseGridBody(lines[headerIndex] ?? [], lines.slice(headerIndex + 1))
+  return parseGridBody(lines[headerIndex] ?? [], lines.slice(headerIndex + 1), isExport)
 }

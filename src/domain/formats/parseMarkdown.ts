@@ -1,8 +1,8 @@
 import type { RowContent } from '../row'
-import { toSingleLine } from '../text'
 import { joinCells } from './cellGrid'
 import { parseListItem } from './listMarkers'
 import { splitMarkdownBlocks, type MarkdownBlock } from './markdownBlocks'
+import { toPlainText } from './markdownText'
 import { parseGridBody } from './parseGrid'
 import type { FileContent } from './tableContent'
 
@@ -10,24 +10,6 @@ const TASK_MARKER = /^(?:[-*+]|(\d{1,4}[.)]))\s+\[([ xX])\](?:\s+|$)/
 
 /** A final parenthesis that is not escaped and fits the length limit of a category. */
 const CATEGORY_SUFFIX = /(?:^|\s)\(((?:\\.|[^\\()]){1,60})\)$/u
-
-// The upper bounds keep the search linear.
-const ESCAPE = /\\([!-/:-@[-`{-~])/
-const LINK = /\[([^[\]]{1,500})\]\(([^\s()]{1,500})\)/
-const EMPHASIS =
-  /(?<![\w*])(?:\*{1,3}|__?|~~|`)([^\s*_~`][^*_~`]{0,500})(?<![\s\\])(?:\*{1,3}|__?|~~|`)(?!\w)/
-
-/** One pattern, so that an escaped character never starts a link or an emphasis. */
-const INLINE_SYNTAX = new RegExp(`${ESCAPE.source}|${LINK.source}|${EMPHASIS.source}`, 'g')
-
-function toPlainText(markdown: string): string {
-  const text = markdown.replace(
-    INLINE_SYNTAX,
-    (_, escaped?: string, label?: string, url?: string, emphasized?: string) =>
-      escaped ?? (label ? `${toPlainText(label)} (${url})` : toPlainText(emphasized ?? '')),
-  )
-  return toSingleLine(text)
-}
 
 function parseLine(line: string, section: string): RowContent {
   const task = TASK_MARKER.exec(line)

@@ -4,6 +4,7 @@ import { parseTableFile } from '../parseTableFile'
 import type { RowContent } from '../row'
 import { createDefaultTable, INITIAL_LOCAL_STATE, type TableDetails } from '../table'
 import { toSingleLine, truncateText } from '../text'
+import { decodeText } from './decodeText'
 import { formatCsv } from './formatCsv'
 import { formatJson } from './formatJson'
 import { formatMarkdown } from './formatMarkdown'
@@ -26,10 +27,7 @@ function createTextArbitrary(maxLength: number): fc.Arbitrary<string> {
 
 const labelArbitrary = createTextArbitrary(MAX_LABEL_LENGTH).filter(Boolean)
 const nameArbitrary = createTextArbitrary(MAX_NAME_LENGTH).filter(Boolean)
-// The default labels in reverse read as a file whose columns were reordered.
-const labelsArbitrary = fc
-  .record({ categoryLabel: labelArbitrary, itemLabel: labelArbitrary })
-  .filter((labels) => labels.categoryLabel !== 'Item' || labels.itemLabel !== 'Category')
+const labelsArbitrary = fc.record({ categoryLabel: labelArbitrary, itemLabel: labelArbitrary })
 const rowsArbitrary = fc.array(
   fc
     .record({
@@ -56,6 +54,13 @@ describe('export, then import', () => {
     })
 
     fc.assert(property, OPTIONS)
+  })
+
+  test('a CSV file keeps the rows of a table whose default labels are swapped', () => {
+    const rows = [{ checked: true, category: 'Milk', item: 'Dairy' }]
+    const text = formatCsv(createSource(rows, { categoryLabel: 'Item', itemLabel: 'Category' }))
+
+    expect(parseTableFile('List.csv', decodeText(Buffer.from(text))).rows).toEqual(rows)
   })
 
   test.each([

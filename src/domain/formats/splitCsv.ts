@@ -3,7 +3,7 @@ import { toSingleLine } from '../text'
 import type { CellGrid } from './cellGrid'
 import { unescapeFormula } from './csvFormulas'
 import { FileError } from './FileError'
-import { HEADER_SEARCH_LINE_COUNT, isKnownHeader } from './gridHeader'
+import { findKnownHeaderIndex } from './gridHeader'
 import { splitPastedText } from './splitPastedText'
 
 /** In order of preference: a comma is more likely than a tab or a semicolon to be punctuation. */
@@ -27,10 +27,11 @@ function getSampleLines(text: string): string[] {
 
 /** Returns the delimiter of a line of column labels near the start of `text`. */
 export function findHeaderDelimiter(text: string): string | undefined {
-  const lines = getSampleLines(text).slice(0, HEADER_SEARCH_LINE_COUNT)
-  return DELIMITERS.find((delimiter) =>
-    lines.some((line) => isKnownHeader(line.split(delimiter).map(toSingleLine))),
-  )
+  const lines = getSampleLines(text)
+  return DELIMITERS.find((delimiter) => {
+    const grid = lines.map((line) => line.split(delimiter).map(toSingleLine))
+    return findKnownHeaderIndex(grid) !== -1
+  })
 }
 
 /** Scores 0 if most `lines` lack `delimiter`. One with a space after it may be punctuation. */
@@ -70,8 +71,7 @@ function splitQuotedText(paddedText: string, delimiter: string): CellGrid {
 }
 
 /** Splits CSV or TSV `text`, whose line breaks are line feeds, into single-line cells. */
-export function splitCsv(text: string): CellGrid {
-  const delimiter = detectDelimiter(text)
+export function splitCsv(text: string, delimiter: string = detectDelimiter(text)): CellGrid {
   const body = text.replace(/^sep=.(?=\n)/i, '')
   // TSV has no quoting rule, so a quote in it may be unbalanced, as in clipboard text.
   const grid = delimiter === '\t' ? splitPastedText(body) : splitQuotedText(body, delimiter)

@@ -1,11 +1,12 @@
 import * as z from 'zod/mini'
 import { FileError } from './FileError'
+import { removeByteOrderMark } from './normalizeText'
 
 const versionSchema = z.object({ version: z.int().check(z.positive()) })
 
 function parseJson(text: string): unknown {
   try {
-    return JSON.parse(text)
+    return JSON.parse(removeByteOrderMark(text))
   } catch (error) {
     throw new FileError({ code: 'invalidJson' }, { cause: error })
   }

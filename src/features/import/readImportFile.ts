@@ -35,5 +35,6 @@ export async function readImportFile(
     return { kind: 'backup', plan: await planRestore(context, text, onProgress) }
   }
   assertFileSize(file, MAX_TABLE_MEGABYTES)
-  return { kind: 'table', table: parseTableFile(file.name, text), isSpreadsheet: format === 'csv' }
+  const isSpreadsheet = format === 'csv' || format === 'tsv'
+  return { kind: 'table', table: parseTableFile(file.name, text), isSpreadsheet }
 }
