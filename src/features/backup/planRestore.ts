@@ -2,8 +2,10 @@ import type { Queryable } from '@/db/database'
 import { readTableDocument } from '@/db/documentRepository'
 import { findTable } from '@/db/tableRepository'
 import { listSavedTemplateSummaries } from '@/db/templateRepository'
+import { mergeCompletionRecords } from '@/domain/completionRecords'
 import { parseBackup, validateBackupTable } from '@/domain/formats/backupFile'
 import type { LocalTime, Timestamp } from '@/domain/localTime'
+import { isSameSchedule } from '@/domain/resetSchedule'
 import { getResetState, toRow } from '@/domain/resetState'
 import { isLive } from '@/domain/row'
 import { MANUAL_ORDER, sortRows } from '@/domain/sortRows'
@@ -25,12 +27,25 @@ export interface RestorePlan {
 function serializeVisibleContent({ table, rows }: TableDocument, localTime: LocalTime): string {
   const resetState = getResetState({ ...table, lastResetSlot: '' }, localTime)
   const liveRows = rows.filter(isLive).map((record) => toRow(record, resetState))
-  const { mode, time, weekdays, monthDay } = table.schedule
   return JSON.stringify([
     [table.name, table.icon, table.color, table.categoryLabel, table.itemLabel],
-    [mode, time, weekdays, monthDay],
     sortRows(liveRows, MANUAL_ORDER).map((row) => [row.checked, row.category, row.item]),
   ])
+}
+
+/** Tells whether a copy of `backedUp` would show nothing that `stored` does not. */
+function isIdentical(
+  stored: TableDocument,
+  backedUp: TableDocument,
+  localTime: LocalTime,
+): boolean {
+  const { schedule, completionRecords } = stored.table
+  return (
+    isSameSchedule(schedule, backedUp.table.schedule) &&
+    mergeCompletionRecords(completionRecords, backedUp.table.completionRecords) ===
+      completionRecords &&
+    serializeVisibleContent(stored, localTime) === serializeVisibleContent(backedUp, localTime)
+  )
 }
 
 async function getTableStatus(
@@ -41,8 +56,8 @@ async function getTableStatus(
   const table = await findTable(database, content.table.id)
   if (!table) return 'missing'
   if (!isLive(table)) return 'deleted'
-  const storedText = serializeVisibleContent(await readTableDocument(database, table), localTime)
-  return storedText === serializeVisibleContent(content, localTime) ? 'identical' : 'changed'
+  const stored = await readTableDocument(database, table)
+  return isIdentical(stored, content, localTime) ? 'identical' : 'changed'
 }
 
 /** Validates a backup and compares it with the database. Throws a FileError, and writes nothing. */

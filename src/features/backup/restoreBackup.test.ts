@@ -86,6 +86,19 @@ describe('on a fresh install', () => {
     expect(await restoreBackup(freshDevice, plan)).toEqual({ tableCount: 0, templateCount: 0 })
   })
 
+  test('after an older backup, a table with more completion records is changed', async () => {
+    device.clock.setLocalTime('2027-03-06T09:00')
+    await setItemChecked(device, tableId, 'Horn')
+    device.clock.setLocalTime('2027-03-10T09:00')
+    await recordResets(device)
+    freshDevice.clock.setLocalTime('2027-03-10T09:00')
+    await restoreText(freshDevice, backupText)
+
+    const plan = await planRestore(freshDevice, (await createBackupFile(device)).text)
+
+    expect(plan.tables).toMatchObject([{ status: 'changed' }])
+  })
+
   test('changes nothing if the disk is full', async () => {
     const plan = await planRestore(freshDevice, backupText)
 
@@ -94,13 +107,13 @@ describe('on a fresh install', () => {
 })
 
 describe('on the device that made the backup', () => {
-  async function passReset() {
+  async function recordNextReset() {
     device.clock.setLocalTime('2027-03-06T09:00')
     await recordResets(device)
   }
 
   test.each([
-    ['identical', 'a scheduled reset', passReset],
+    ['identical', 'a scheduled reset', recordNextReset],
     ['identical', 'a sort', () => updateTable(device, tableId, { sortColumn: 'item' })],
     ['changed', 'a check', () => setItemChecked(device, tableId, 'Horn')],
     ['changed', 'a rename', () => updateTable(device, tableId, { name: 'Truck' })],

@@ -1,11 +1,9 @@
 import { findTable } from '@/db/tableRepository'
 import { findSavedTemplate, insertTemplate } from '@/db/templateRepository'
-import { MAX_NAME_LENGTH } from '@/domain/limits'
 import type { TableDocument } from '@/domain/table'
-import { truncateText } from '@/domain/text'
 import { runCommand, type CommandContext, type CommandScope } from '@/features/app/commandContext'
+import { getCopyName } from '@/features/tables/getCopyName'
 import { mergeIntoDatabase } from '@/features/tables/mergeIntoDatabase'
-import { i18n } from '@/i18n'
 import type { RestorePlan } from './planRestore'
 import type { ProgressListener } from './progress'
 
@@ -25,8 +23,7 @@ function createCopy(
   { now, generateId }: CommandScope,
   { table, rows }: TableDocument,
 ): TableDocument {
-  const suffix = i18n.t('backup.restore.copySuffix')
-  const name = truncateText(table.name, MAX_NAME_LENGTH - suffix.length).trimEnd() + suffix
+  const name = getCopyName(table.name, 'backup.restore.copyName')
   return {
     table: { ...table, id: generateId(), name, createdAt: now.timestamp },
     rows: rows.map((row) => ({ ...row, id: generateId() })),
