@@ -67,7 +67,7 @@ export function listItemChecks(
   )
 }
 
-/** Returns the table's categories, most used first. */
+/** Returns the table's categories, most recently assigned first, then most used. */
 export function listUsedCategories(
   database: Queryable,
   tableId: string,
@@ -75,7 +75,7 @@ export function listUsedCategories(
   return database.queryAll(
     `SELECT category, foldedCategory FROM checklistRows
      WHERE tableId = ? AND deletedAt IS NULL AND category <> ''
-     GROUP BY category ORDER BY count(*) DESC, min(position)`,
+     GROUP BY category ORDER BY max(categoryTimestamp) DESC, count(*) DESC, min(position)`,
     [tableId],
   )
 }

@@ -1,5 +1,5 @@
 import type { TextColumn } from '@/domain/row'
-import { deleteRow } from '@/features/grid/rowCommands'
+import { deleteRow, setCellText } from '@/features/grid/rowCommands'
 import { deleteTable } from '@/features/tables/tableCommands'
 import { saveTableAsTemplate } from '@/features/templates/templateCommands'
 import { createTestContext, type TestContext } from '../../../test/createTestContext'
@@ -40,6 +40,15 @@ describe('in a Category cell', () => {
     const tableId = await seedTable(context, 'Groceries', rows)
 
     expect(await listTexts(tableId, 'category', text)).toEqual(expectedTexts)
+  })
+
+  test('the most recently assigned category comes first', async () => {
+    const tableId = await seedTable(context, 'Groceries', ['Dairy/Milk', 'Dairy/Eggs', 'Bread'])
+    const rowId = await findRowId(context, tableId, 'Bread')
+    context.clock.advanceMinutes(1)
+    await setCellText(context, { tableId, rowId, column: 'category', text: 'Bakery' })
+
+    expect(await listTexts(tableId, 'category', '')).toEqual(['Bakery', 'Dairy'])
   })
 })
 
@@ -97,6 +106,18 @@ describe('in an Item cell', () => {
     expect(await listTexts(tableId, 'item', 'Quino', rowId)).toEqual([])
   })
 
+  test.each([
+    ['the row has a category', 'Grains/Quinoa', 'Pantry/Quinoa', []],
+    ['the item never had a category', 'Quinoa', 'Quinoa', []],
+    ['it would fill the empty category', 'Grains/Quinoa', 'Quinoa', ['Quinoa']],
+  ])('the cell’s own text when %s', async (_title, earlierRow, editedRow, expectedTexts) => {
+    await seedTable(context, 'Earlier list', [earlierRow])
+    const tableId = await seedTable(context, 'Groceries', [editedRow])
+    const rowId = await findRowId(context, tableId, 'Quinoa')
+
+    expect(await listTexts(tableId, 'item', 'Quinoa', rowId)).toEqual(expectedTexts)
+  })
+
   test('an item carries the last category that it had', async () => {
     for (const row of ['Pantry/Quinoa', 'Grains/Quinoa', 'Quinoa']) {
       await seedTable(context, 'Earlier list', [row])
@@ -145,6 +166,7 @@ describe('in an Item cell', () => {
       'SEARCH checklistRows USING INDEX liveRowsByPosition (tableId=?)',
       'SEARCH checklistRows USING INDEX liveRowsByFoldedItem (foldedItem>? AND foldedItem<?)',
       'SEARCH templateRows USING INDEX templateRowsByFoldedItem (foldedItem>? AND foldedItem<?)',
+      'SEARCH checklistRows USING INDEX sqlite_autoindex_checklistRows_1 (tableId=? AND id=?)',
     ])
   })
 

@@ -1,4 +1,5 @@
 import type { Queryable } from '@/db/database'
+import { findRowRecords } from '@/db/rowRepository'
 import { listItemChecks, listUsedCategories, listUsedItems } from '@/db/suggestionRepository'
 import { findLiveTable } from '@/db/tableRepository'
 import { assignCategoryColors } from '@/domain/categoryColors'
@@ -36,6 +37,12 @@ function removeDuplicates(suggestions: Suggestion[]): Suggestion[] {
     if (!suggestionsByText.has(foldedText)) suggestionsByText.set(foldedText, suggestion)
   }
   return [...suggestionsByText.values()]
+}
+
+/** The cell's own text is a suggestion only if it brings a category to a row that has none. */
+function changesRow({ action }: Suggestion, text: string, category: string): boolean {
+  if (action.kind === 'uncheck' || action.text !== text.trim()) return true
+  return category === '' && action.category !== ''
 }
 
 async function listCategorySuggestions(
@@ -88,7 +95,13 @@ async function listItemSuggestions(
     action: { kind: 'fill', text: item, category },
     categoryColor: colors.get(category),
   }))
-  return removeDuplicates([...uncheckSuggestions, ...fillSuggestions])
+
+  const [storedRow] = await findRowRecords(database, table.id, [rowId])
+  // A row that is not stored yet has the category of the filter.
+  const rowCategory = storedRow?.category ?? table.filterCategory ?? ''
+  return removeDuplicates([...uncheckSuggestions, ...fillSuggestions]).filter((suggestion) =>
+    changesRow(suggestion, text, rowCategory),
+  )
 }
 
 /**
