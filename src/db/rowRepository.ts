@@ -1,6 +1,6 @@
 import type { LocalTime } from '@/domain/localTime'
 import { toRow, type CheckTimeCount, type ResetState } from '@/domain/resetState'
-import { ROW_FIELDS, type Row, type RowRecord } from '@/domain/row'
+import { ROW_FIELDS, type Row, type RowRecord, type RowSource } from '@/domain/row'
 import { foldText } from '@/domain/search'
 import type { Queryable, Transaction } from './database'
 import { listVersionedColumns, upsertRecords } from './upsertRecords'
@@ -16,7 +16,7 @@ export async function listRows(
   tableId: string,
   resetState: ResetState,
 ): Promise<Row[]> {
-  const records = await database.queryAll<Parameters<typeof toRow>[0]>(
+  const records = await database.queryAll<RowSource>(
     `SELECT id, position, category, item, checkedLocalTime ${FROM_LIVE_ROWS} ORDER BY position, id`,
     [tableId],
   )

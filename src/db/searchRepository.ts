@@ -1,9 +1,7 @@
-import type { RowRecord } from '@/domain/row'
+import type { RowSource } from '@/domain/row'
 import type { Queryable } from './database'
 
-type MatchingRow = Pick<RowRecord, 'id' | 'position' | 'category' | 'item' | 'checkedLocalTime'> & {
-  tableId: string
-}
+type MatchingRow = RowSource & { tableId: string }
 
 /** CROSS JOIN keeps the tables as the outer loop, so rows come from the indexes in result order. */
 const FROM_MATCHING_ROWS = `

@@ -27,18 +27,15 @@ function mergeRows(localRows: RowRecord[], remoteRows: RowRecord[]): RowRecord[]
   return [...rowsById.values()]
 }
 
-/** The table and each row keep the object identity of `local` where `remote` adds nothing. */
+/** `local`, its table and each of its rows keep their object identity where `remote` adds nothing. */
 export function mergeDocuments(local: TableDocument, remote: TableDocument): TableDocument {
-  return { table: mergeTables(local.table, remote.table), rows: mergeRows(local.rows, remote.rows) }
-}
-
-/** Returns whether merging `remote` into `local` would change nothing. */
-function includesDocument(local: TableDocument, remote: TableDocument): boolean {
-  const { table, rows } = mergeDocuments(local, remote)
-  return table === local.table && rows.every((row, index) => row === local.rows[index])
+  const table = mergeTables(local.table, remote.table)
+  const rows = mergeRows(local.rows, remote.rows)
+  const isUnchanged = table === local.table && rows.every((row, index) => row === local.rows[index])
+  return isUnchanged ? local : { table, rows }
 }
 
 /** Compares values and timestamps, whatever the order of keys and rows. */
 export function isSameDocument(first: TableDocument, second: TableDocument): boolean {
-  return includesDocument(first, second) && includesDocument(second, first)
+  return mergeDocuments(first, second) === first && mergeDocuments(second, first) === second
 }

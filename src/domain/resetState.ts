@@ -4,7 +4,7 @@
  */
 import { addLocalMinutes, type LocalTime } from './localTime'
 import { getLatestSlot, getNextSlot, type Schedule } from './resetSchedule'
-import type { Row, RowRecord } from './row'
+import type { Row, RowSource } from './row'
 import type { Progress, StoredSchedule, TableRecord } from './table'
 
 /** The widest difference between two time zones. */
@@ -87,13 +87,7 @@ export function createStoredSchedule(
 }
 
 export function toRow(
-  {
-    id,
-    position,
-    category,
-    item,
-    checkedLocalTime,
-  }: Pick<RowRecord, 'id' | 'position' | 'category' | 'item' | 'checkedLocalTime'>,
+  { id, position, category, item, checkedLocalTime }: RowSource,
   state: ResetState,
 ): Row {
   return { id, position, category, item, checked: isChecked(checkedLocalTime, state) }

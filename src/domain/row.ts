@@ -33,6 +33,12 @@ export interface RowRecord extends RowValues, FieldTimestamps<keyof RowValues> {
   id: string
 }
 
+/** The stored values from which a `Row` is derived. */
+export type RowSource = Pick<
+  RowRecord,
+  'id' | 'position' | 'category' | 'item' | 'checkedLocalTime'
+>
+
 export function createRowRecord(
   id: string,
   values: Omit<RowValues, 'deletedAt'>,

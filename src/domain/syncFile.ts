@@ -29,7 +29,7 @@ export function findTableIdInPath(path: string): string | null {
   return FILE_NAME_PATTERN.exec(path)?.[1] ?? null
 }
 
-/** Returns ASCII, because iOS cannot read a file that is truncated within a UTF-8 sequence. */
+/** Returns ASCII, so that a truncated file is still valid UTF-8. */
 export function serializeSyncFile(content: TableDocument): string {
   // Devices receive completion records in different orders, and must still produce the same text.
   const records = Object.entries(content.table.completionRecords)

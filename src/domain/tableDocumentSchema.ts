@@ -3,61 +3,63 @@ import { PALETTE_COLORS } from './palette'
 import { RESET_MODES } from './resetSchedule'
 import { SORT_COLUMNS, SORT_DIRECTIONS, type TableDocument } from './table'
 
-const id = z.string().check(z.regex(/^[\w-]{1,64}$/))
-const timestamp = z.int().check(z.nonnegative())
-const count = z.int().check(z.nonnegative())
-const localTime = z.union([
-  z.literal(''),
-  z.iso.datetime({ local: true, precision: -1 }).check(z.length(16)),
-])
+export const timestampSchema = z.int().check(z.nonnegative())
+export const localTimeSchema = z.iso.datetime({ local: true, precision: -1 }).check(z.length(16))
+
+const idSchema = z.string().check(z.regex(/^[\w-]{1,64}$/))
+const countSchema = z.int().check(z.nonnegative())
+const storedLocalTimeSchema = z.union([z.literal(''), localTimeSchema])
 
 const scheduleSchema = z.object({
   mode: z.enum(RESET_MODES),
   time: z.iso.time({ precision: -1 }),
   weekdays: z.array(z.int().check(z.gte(1), z.lte(7))),
   monthDay: z.int().check(z.gte(1), z.lte(31)),
-  effectiveFrom: localTime,
-  previousCutoff: localTime,
+  effectiveFrom: storedLocalTimeSchema,
+  previousCutoff: storedLocalTimeSchema,
 })
 
 const tableSchema = z.object({
-  id,
-  createdAt: timestamp,
-  completionRecords: z.record(z.iso.date(), z.object({ checkedCount: count, totalCount: count })),
+  id: idSchema,
+  createdAt: timestampSchema,
+  completionRecords: z.record(
+    z.iso.date(),
+    z.object({ checkedCount: countSchema, totalCount: countSchema }),
+  ),
   name: z.string(),
-  nameTimestamp: timestamp,
+  nameTimestamp: timestampSchema,
   icon: z.string(),
-  iconTimestamp: timestamp,
+  iconTimestamp: timestampSchema,
   color: z.enum(PALETTE_COLORS),
-  colorTimestamp: timestamp,
+  colorTimestamp: timestampSchema,
   categoryLabel: z.string(),
-  categoryLabelTimestamp: timestamp,
+  categoryLabelTimestamp: timestampSchema,
   itemLabel: z.string(),
-  itemLabelTimestamp: timestamp,
+  itemLabelTimestamp: timestampSchema,
   sortColumn: z.enum(SORT_COLUMNS),
-  sortColumnTimestamp: timestamp,
+  sortColumnTimestamp: timestampSchema,
   sortDirection: z.enum(SORT_DIRECTIONS),
-  sortDirectionTimestamp: timestamp,
+  sortDirectionTimestamp: timestampSchema,
   hideChecked: z.boolean(),
-  hideCheckedTimestamp: timestamp,
+  hideCheckedTimestamp: timestampSchema,
   schedule: scheduleSchema,
-  scheduleTimestamp: timestamp,
-  deletedAt: z.nullable(timestamp),
-  deletedAtTimestamp: timestamp,
+  scheduleTimestamp: timestampSchema,
+  deletedAt: z.nullable(timestampSchema),
+  deletedAtTimestamp: timestampSchema,
 })
 
 const rowSchema = z.object({
-  id,
+  id: idSchema,
   item: z.string(),
-  itemTimestamp: timestamp,
+  itemTimestamp: timestampSchema,
   category: z.string(),
-  categoryTimestamp: timestamp,
+  categoryTimestamp: timestampSchema,
   position: z.int(),
-  positionTimestamp: timestamp,
-  checkedLocalTime: z.nullable(localTime),
-  checkedLocalTimeTimestamp: timestamp,
-  deletedAt: z.nullable(timestamp),
-  deletedAtTimestamp: timestamp,
+  positionTimestamp: timestampSchema,
+  checkedLocalTime: z.nullable(storedLocalTimeSchema),
+  checkedLocalTimeTimestamp: timestampSchema,
+  deletedAt: z.nullable(timestampSchema),
+  deletedAtTimestamp: timestampSchema,
 })
 
 /** Validates a table from a sync file or a backup. */

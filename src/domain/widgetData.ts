@@ -1,6 +1,7 @@
 /** The data that the app shares with its widgets. It holds no null, which iOS cannot store. */
 import * as z from 'zod/mini'
 import { PALETTE_COLORS } from './palette'
+import { localTimeSchema, timestampSchema } from './tableDocumentSchema'
 
 const widgetRowSchema = z.object({
   id: z.string(),
@@ -34,8 +35,8 @@ export const widgetTapSchema = z.object({
   tableId: z.string(),
   rowId: z.string(),
   checked: z.boolean(),
-  localTime: z.iso.datetime({ local: true, precision: -1 }).check(z.length(16)),
-  timestamp: z.int().check(z.nonnegative()),
+  localTime: localTimeSchema,
+  timestamp: timestampSchema,
 })
 
 export type WidgetRow = z.infer<typeof widgetRowSchema>

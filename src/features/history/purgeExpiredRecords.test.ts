@@ -53,7 +53,7 @@ describe('a deleted row', () => {
     ])
   })
 
-  test('takes only its own History entry with it', async () => {
+  test('is purged with its own History entry and no other', async () => {
     const bag = await seedDeletedRow()
     await bag.checkItemsAt('2027-03-10T07:00', 'x')
     await bag.deleteItem('y')

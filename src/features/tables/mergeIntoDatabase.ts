@@ -34,9 +34,7 @@ async function updateDocument(
 ): Promise<StoredDocument> {
   const local = await readTableDocument(transaction, table)
   const merged = mergeDocuments(local, incoming)
-  const isUnchanged =
-    merged.table === local.table && merged.rows.every((row, index) => row === local.rows[index])
-  if (isUnchanged) return { table, rows: local.rows }
+  if (merged === local) return { table, rows: local.rows }
   const stored = { localState: table, rows: local.rows }
   return { table: await saveTableDocument(transaction, stored, merged), rows: merged.rows }
 }
