@@ -14,9 +14,8 @@ describe.each([4, 6])('a database of schema version %i', (version) => {
 
   beforeEach(async () => {
     context = createTestContext('b')
-    await context.connection.execAsync(
-      readFileSync(`test/fixtures/database-v${version}.sql`, 'utf8'),
-    )
+    const fixturePath = require.resolve(`../../../test/fixtures/databaseVersion${version}.sql`)
+    await context.connection.execAsync(readFileSync(fixturePath, 'utf8'))
   })
 
   test('keeps its table', async () => {
