@@ -5,11 +5,15 @@ import { Platform } from 'react-native'
 import { readSettings } from '@/db/settingsRepository'
 import { registerApp } from '@/registerApp'
 import { keepInputFocus } from './browser/keepInputFocus'
+import { stubAccessibilityInfo } from './browser/stubAccessibilityInfo'
 import { createDevServices } from './createDevServices'
 import { installDevConsole } from './devConsole'
 import { DevOverlay } from './DevOverlay'
 
-if (Platform.OS === 'web') keepInputFocus()
+if (Platform.OS === 'web') {
+  keepInputFocus()
+  stubAccessibilityInfo()
+}
 
 const services = createDevServices()
 

@@ -18,7 +18,29 @@ textarea {
   touch-action: none;
 }
 
-/* react-native-web ignores thumbColor while a switch is on. */
+/* Tailwind's reset would override placeholderTextColor. */
+::placeholder {
+  color: var(--placeholderTextColor) !important;
+}
+
+/* react-native-web draws a switch that neither phone has, and ignores thumbColor while it is on. */
+div:has(> input[role='switch']) {
+  width: 50px !important;
+  height: 30px !important;
+}
+
+div:has(+ div + input[role='switch']) {
+  height: 100% !important;
+  border-radius: 15px !important;
+}
+
 div:has(+ input[role='switch']) {
+  width: 26px !important;
+  height: 26px !important;
+  margin: 2px !important;
   background-color: white !important;
+}
+
+div:has(+ input[role='switch']:checked) {
+  margin-left: -28px !important;
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { navigateBack } from '@/lib/navigateBack'
 import { IconButton } from './IconButton'
-import { Text } from './Text'
+import { MAX_HEADER_FONT_SCALE, Text } from './Text'
 
 export interface BackHeaderProps {
   title?: string
@@ -27,7 +27,13 @@ export function BackHeader({ title, leading, actions }: BackHeaderProps): ReactN
       <View className="flex-1 flex-row items-center gap-2 pr-2">
         {leading}
         {title !== undefined && (
-          <Text role="heading" variant="cardTitle" numberOfLines={1} className="shrink">
+          <Text
+            role="heading"
+            variant="cardTitle"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            className="shrink"
+          >
             {title}
           </Text>
         )}

@@ -13,7 +13,12 @@ export function Badge({ label, icon }: BadgeProps): ReactNode {
   return (
     <View className="max-w-full shrink flex-row items-center gap-1 self-start rounded-xl bg-accent-tint px-2 py-[3px]">
       <Icon icon={icon} tone="accent" size={12} strokeWidth={2.5} />
-      <Text tone="accent" numberOfLines={2} className="shrink font-semibold text-xs">
+      <Text
+        tone="accent"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.5}
+        className="shrink font-semibold text-xs"
+      >
         {label}
       </Text>
     </View>

@@ -8,6 +8,6 @@ export function BottomInset(): ReactNode {
   const { bottom } = useSafeAreaInsets()
   // The library reports the height as a translation, which is negative while the keyboard is open.
   const { height: keyboardTranslation } = useReanimatedKeyboardAnimation()
-  const style = useAnimatedStyle(() => ({ height: Math.max(bottom, -keyboardTranslation.value) }))
+  const style = useAnimatedStyle(() => ({ height: Math.max(bottom, -keyboardTranslation.get()) }))
   return <Animated.View style={[{ pointerEvents: 'none' }, style]} />
 }

@@ -44,6 +44,7 @@ export interface ButtonProps {
   disabled?: boolean
   /** The spoken label, where `label` alone is ambiguous. */
   'aria-label'?: string
+  maxFontSizeMultiplier?: number
   className?: string
 }
 
@@ -56,6 +57,7 @@ export function Button({
   isLoading = false,
   disabled = false,
   'aria-label': spokenLabel = label,
+  maxFontSizeMultiplier,
   className,
 }: ButtonProps): ReactNode {
   const tone = VARIANT_TONES[variant]
@@ -80,6 +82,7 @@ export function Button({
           variant={isLarge ? 'body' : 'label'}
           tone={tone}
           numberOfLines={2}
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
           className="shrink text-center font-semibold"
         >
           {label}

@@ -5,6 +5,9 @@ import type { PaletteColor } from '@/domain/palette'
 import { cn } from '@/lib/cn'
 import { Text } from './Text'
 
+/** Above this scale, common words break inside the category column. */
+export const MAX_CATEGORY_FONT_SCALE = 1.4
+
 interface CategoryTagProps {
   /** The category: a string, or text with a highlighted match. */
   label: ReactNode
@@ -22,6 +25,7 @@ export function CategoryTag({ label, color, isMultiline, className }: CategoryTa
     >
       <Text
         numberOfLines={isMultiline ? undefined : 1}
+        maxFontSizeMultiplier={MAX_CATEGORY_FONT_SCALE}
         className="font-medium text-sm"
         style={{ color: text }}
       >

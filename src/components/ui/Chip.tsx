@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native'
 import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
 import { Pressable, View, type PressableProps } from 'react-native'
 import { useTheme } from '@/design/ThemeProvider'
 import type { PaletteColor } from '@/domain/palette'
@@ -18,6 +19,7 @@ interface ChipProps extends Omit<PressableProps, 'children' | 'style'> {
 }
 
 export function Chip({ label, count, color, icon, isSelected, ...props }: ChipProps): ReactNode {
+  const { t } = useTranslation()
   const { palette } = useTheme()
   return (
     <Pressable
@@ -50,7 +52,7 @@ export function Chip({ label, count, color, icon, isSelected, ...props }: ChipPr
             isTabular
             className={cn('font-medium', isSelected && 'text-border')}
           >
-            {count}
+            {t('common.number', { value: count })}
           </Text>
         )}
       </View>

@@ -6,7 +6,7 @@ import { BottomInset } from './BottomInset'
 import { Button, type ButtonProps } from './Button'
 import { ReadableColumn, Screen, ScreenBody, type ScreenBodyProps } from './Screen'
 import { ScreenFooter } from './ScreenFooter'
-import { Text } from './Text'
+import { MAX_HEADER_FONT_SCALE, Text } from './Text'
 
 interface FormScreenProps extends ScreenBodyProps {
   title: string
@@ -32,19 +32,28 @@ export function FormScreen({
           onPress={() => onCancel()}
           className="min-h-11 min-w-16 justify-center active:opacity-60"
         >
-          <Text tone="primary">{t('common.cancel')}</Text>
+          <Text tone="primary" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+            {t('common.cancel')}
+          </Text>
         </Pressable>
         <Text
           role="heading"
           variant="cardTitle"
           numberOfLines={2}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           className="flex-1 text-center"
         >
           {title}
         </Text>
         <View className="min-w-16">
-          {action && <Button variant="text" className="items-end" {...action} />}
+          {action && (
+            <Button
+              variant="text"
+              className="items-end"
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+              {...action}
+            />
+          )}
         </View>
       </ReadableColumn>
       <ScreenBody {...bodyProps} />

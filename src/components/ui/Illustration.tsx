@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native'
+import FileDown from 'lucide-react-native/icons/file-down'
 import History from 'lucide-react-native/icons/history'
 import PartyPopper from 'lucide-react-native/icons/party-popper'
 import Search from 'lucide-react-native/icons/search'
@@ -11,7 +12,7 @@ import { Icon } from './Icon'
 import { ChartScene, RowsScene, TemplatesScene } from './illustrationScenes'
 
 export type IllustrationName =
-  'tables' | 'search' | 'history' | 'templates' | 'chart' | 'error' | 'done'
+  'tables' | 'search' | 'history' | 'import' | 'templates' | 'chart' | 'error' | 'done'
 
 interface IllustrationParts {
   scene: ReactNode
@@ -27,6 +28,10 @@ const ILLUSTRATIONS: Record<IllustrationName, IllustrationParts> = {
   history: {
     scene: <RowsScene checkedCount={1} color="purple" />,
     badge: { icon: History, color: 'purple' },
+  },
+  import: {
+    scene: <RowsScene checkedCount={2} color="teal" />,
+    badge: { icon: FileDown, color: 'teal' },
   },
   templates: { scene: <TemplatesScene /> },
   chart: { scene: <ChartScene /> },

@@ -3,6 +3,7 @@ import type { LucideIcon } from 'lucide-react-native'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import type { ReactNode } from 'react'
 import { Pressable, View, type PressableProps } from 'react-native'
+import { useIsLargeText } from '@/design/layout'
 import { cn } from '@/lib/cn'
 import { Checkbox } from './Checkbox'
 import { Icon } from './Icon'
@@ -37,7 +38,7 @@ export interface ListRowProps extends Omit<PressableProps, 'children' | 'style'>
   title: string
   titleVariant?: 'body' | 'cardTitle'
   subtitle?: string
-  /** Muted text at the end of the row. */
+  /** Muted text at the end of the row or, at large text sizes, under the title. */
   value?: string
   icon?: LucideIcon
   tone?: Tone
@@ -68,18 +69,20 @@ export function ListRow({
   position,
   ...props
 }: ListRowProps): ReactNode {
+  const isLargeText = useIsLargeText()
   const isRadio = isSelected !== undefined
   const content = (
     <>
       {icon && <Icon icon={icon} tone={tone ?? 'muted'} />}
       {leading}
       <View className="flex-1">
-        <Text variant={titleVariant} tone={tone} numberOfLines={2}>
+        <Text variant={titleVariant} tone={tone}>
           {title}
         </Text>
         {subtitle !== undefined && <Text variant="caption">{subtitle}</Text>}
+        {value !== undefined && isLargeText && <Text variant="caption">{value}</Text>}
       </View>
-      {value !== undefined && (
+      {value !== undefined && !isLargeText && (
         <Text
           tone="muted"
           numberOfLines={1}

@@ -26,6 +26,16 @@ describe('sheet', () => {
     expect(screen.queryByRole('button', { name: 'Add row' })).toBeNull()
   })
 
+  test('takes the screen reader focus', async () => {
+    jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mockClear()
+
+    await renderWithOverlays(<ScreenWithSheet />)
+
+    expect(jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mock.calls).toMatchObject([
+      [{ props: { children: 'Export' } }, 'focus'],
+    ])
+  })
+
   test('exposes the screen again after closing', async () => {
     await renderWithOverlays(<ScreenWithSheet />)
 
@@ -109,7 +119,10 @@ describe('snackbar', () => {
   test('is announced', async () => {
     await act(() => showSnackbar({ message: 'Deleted “Milk”' }))
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Deleted “Milk”')
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
+      'Deleted “Milk”',
+      { queue: true },
+    )
   })
 
   test('is replaced by a message that its action shows', async () => {

@@ -33,7 +33,11 @@ export function PreviewRow({
   position,
 }: PreviewRowProps): ReactNode {
   return (
-    <View accessible className={cn('min-h-12 flex-row', getListCellClasses({ position }))}>
+    <View
+      accessible
+      accessibilityState={{ checked: row.checked }}
+      className={cn('min-h-12 flex-row', getListCellClasses({ position }))}
+    >
       <View className="w-[50px] items-center justify-center">
         <Checkbox isChecked={row.checked} color={color} />
       </View>

@@ -5,7 +5,8 @@ import { cn } from '@/lib/cn'
 
 /** The background of a screen, inset at the top and sides. The bottom edge is the content's job. */
 export function Screen({ children }: { children: ReactNode }): ReactNode {
-  const { top, left, right } = useSafeAreaInsets()
+  // The adapted insets also exclude the controls in the corner of an iPad window.
+  const { top, left, right } = useSafeAreaInsets({ cornerAdaptation: 'vertical' })
   return (
     <View
       className="flex-1 bg-background"

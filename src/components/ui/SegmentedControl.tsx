@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
+import { useIsLargeText } from '@/design/layout'
 import { cn } from '@/lib/cn'
 import { Text } from './Text'
 
@@ -17,6 +18,7 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
+  const widthClassName = useIsLargeText() ? 'min-w-[49%]' : 'min-w-[24%]'
   return (
     <View role="radiogroup" aria-label={label} className="flex-row flex-wrap rounded-xl bg-muted">
       {options.map((option) => {
@@ -28,7 +30,7 @@ export function SegmentedControl<Value extends string>({
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            className="min-h-11 min-w-[24%] grow p-[3px] active:opacity-60"
+            className={cn('min-h-11 grow p-[3px] active:opacity-60', widthClassName)}
           >
             <View
               className={cn(

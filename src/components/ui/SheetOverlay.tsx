@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x'
-import { useEffect, type ReactNode } from 'react'
+import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { AccessibilityInfo, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 import Animated, {
   Easing,
@@ -13,6 +13,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { scheduleOnRN } from 'react-native-worklets'
 import { BottomInset } from './BottomInset'
 import { DoubleTapGuard } from './DoubleTapGuard'
 import { IconButton } from './IconButton'
@@ -29,22 +30,15 @@ const BACKDROP_FADE_DISTANCE = 480
 export interface SheetOverlayProps {
   title: string
   onClose: () => void
-  /** Set to false for a FlashList, which then gets a fixed height and no margins. */
-  isScrollable?: boolean
   /** The buttons that stay visible while the content scrolls. */
   footer?: ReactNode
   children: ReactNode
 }
 
-export function SheetOverlay({
-  title,
-  onClose,
-  isScrollable = true,
-  footer,
-  children,
-}: SheetOverlayProps): ReactNode {
+export function SheetOverlay({ title, onClose, footer, children }: SheetOverlayProps): ReactNode {
   const { t } = useTranslation()
   const { top } = useSafeAreaInsets()
+  const titleRef = useRef<ComponentRef<typeof Text>>(null)
   const closeSheet = (): void => onClose()
   const translateY = useSharedValue(useWindowDimensions().height)
   const dragOptions = { translateY, onDismiss: closeSheet }
@@ -55,7 +49,10 @@ export function SheetOverlay({
   }))
 
   useEffect(() => {
-    translateY.set(withTiming(0, ENTRANCE_TIMING))
+    function focusTitle(): void {
+      if (titleRef.current) AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus')
+    }
+    translateY.set(withTiming(0, ENTRANCE_TIMING, () => scheduleOnRN(focusTitle)))
   }, [translateY])
 
   return (
@@ -76,8 +73,9 @@ export function SheetOverlay({
           <Pressable aria-hidden tabIndex={-1} onPress={closeSheet} className="absolute inset-0" />
           <View
             role="dialog"
-            aria-modal
             aria-label={title}
+            // A flattened view has no native children, so their escape gesture would not reach it.
+            collapsable={false}
             onAccessibilityEscape={closeSheet}
             className="w-full max-w-[520px] shrink self-center rounded-t-3xl bg-card"
           >
@@ -86,6 +84,7 @@ export function SheetOverlay({
                 <View className="h-1 w-10 self-center rounded-full bg-border" />
                 <View className="flex-row items-center gap-2 pl-5 pr-2.5">
                   <Text
+                    ref={titleRef}
                     role="heading"
                     variant="sheetTitle"
                     numberOfLines={2}
@@ -104,11 +103,7 @@ export function SheetOverlay({
                 </View>
               </View>
             </GestureDetector>
-            {isScrollable ? (
-              <SheetScrollView {...dragOptions}>{children}</SheetScrollView>
-            ) : (
-              <View className="h-[440px] shrink">{children}</View>
-            )}
+            <SheetScrollView {...dragOptions}>{children}</SheetScrollView>
             {footer && <View className="gap-2 px-4 pb-3">{footer}</View>}
             <BottomInset />
           </View>

@@ -6,25 +6,23 @@ import { ListRow, type ListRowProps } from './ListRow'
 interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon'> {
   value: boolean
   onValueChange: (value: boolean) => void
-  disabled?: boolean
 }
 
 /** A row with the platform's switch. A tap on the row's text also toggles it. */
-export function SwitchRow({ value, onValueChange, disabled, ...props }: SwitchRowProps): ReactNode {
+export function SwitchRow({ value, onValueChange, ...props }: SwitchRowProps): ReactNode {
   const { colors } = useTheme()
   return (
     <ListRow
       {...props}
       role="group"
       className="active:bg-transparent active:opacity-60"
-      disabled={disabled}
       onPress={() => onValueChange(!value)}
       action={
         <Switch
-          aria-label={props.title}
+          // Unlike `View`, `Switch` does not translate `aria-label` for the native view.
+          accessibilityLabel={props.title}
           value={value}
           onValueChange={onValueChange}
-          disabled={disabled}
           thumbColor={colors.switchThumb}
           trackColor={{ false: colors.control, true: colors.primary }}
         />

@@ -1,14 +1,11 @@
 import { cva, type VariantProps } from 'class-variance-authority'
-import type { ReactNode } from 'react'
-import {
-  Platform,
-  Text as NativeText,
-  type TextProps as NativeTextProps,
-  type TextStyle,
-} from 'react-native'
+import type { ComponentProps, ReactNode } from 'react'
+import { Platform, Text as NativeText, type TextStyle } from 'react-native'
 import { cn } from '@/lib/cn'
 
 export const MAX_FONT_SCALE = 2
+/** A title and its buttons share one row, which does not scroll. */
+export const MAX_HEADER_FONT_SCALE = 1.4
 
 const TABULAR_STYLE: TextStyle = { fontVariant: ['tabular-nums'] }
 const CODE_STYLE: TextStyle = { fontFamily: Platform.OS === 'ios' ? 'Menlo' : 'monospace' }
@@ -39,7 +36,7 @@ const getTextClasses = cva('text-foreground', {
   defaultVariants: { variant: 'body' },
 })
 
-interface TextProps extends NativeTextProps, VariantProps<typeof getTextClasses> {
+interface TextProps extends ComponentProps<typeof NativeText>, VariantProps<typeof getTextClasses> {
   className?: string
   /** Gives all digits one width, so that a changing count does not shift its neighbors. */
   isTabular?: boolean
@@ -51,15 +48,18 @@ export function Text({
   variant,
   tone,
   isTabular,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
   className,
   style,
   ...props
 }: TextProps): ReactNode {
+  const fontStyle = variant === 'code' ? CODE_STYLE : isTabular && TABULAR_STYLE
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       className={cn(getTextClasses({ variant, tone }), className)}
-      style={[isTabular && TABULAR_STYLE, variant === 'code' && CODE_STYLE, style]}
+      // NativeWind resolves every class again whenever the identity of `style` changes.
+      style={fontStyle ? [fontStyle, style] : style}
       {...props}
     />
   )
