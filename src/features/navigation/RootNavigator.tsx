@@ -1,5 +1,5 @@
-import { Stack, usePathname } from 'expo-router'
-import { useEffect, type ReactNode } from 'react'
+import { DefaultTheme, Stack, ThemeProvider, usePathname } from 'expo-router'
+import { useEffect, useMemo, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { useReducedMotion } from 'react-native-reanimated'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
@@ -23,10 +23,20 @@ const FORM_ROUTES = [
  * Each pane has its own safe area provider, which reports only the insets that overlap it.
  */
 export function RootNavigator(): ReactNode {
-  const { colors } = useTheme()
+  const { scheme, colors } = useTheme()
   const isWideLayout = useIsWideLayout()
   const isMotionReduced = useReducedMotion()
   const pathname = usePathname()
+
+  // This background is also that of the native stack, which shows behind a transition on iOS.
+  const navigationTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: scheme === 'dark',
+      colors: { ...DefaultTheme.colors, background: colors.background },
+    }),
+    [scheme, colors],
+  )
 
   // A link or a share can open a screen while a sheet of the previous screen would cover it.
   useEffect(() => closeOpenSheets, [pathname])
@@ -43,13 +53,14 @@ export function RootNavigator(): ReactNode {
       <View className="flex-1 flex-row">
         {isWideLayout && <Sidebar />}
         <SafeAreaProvider style={{ overflow: 'hidden' }}>
-          <Stack
-            screenOptions={({ route }) => ({
-              headerShown: false,
-              contentStyle: { backgroundColor: colors.background },
-              animation: getAnimation(route.name),
-            })}
-          />
+          <ThemeProvider value={navigationTheme}>
+            <Stack
+              screenOptions={({ route }) => ({
+                headerShown: false,
+                animation: getAnimation(route.name),
+              })}
+            />
+          </ThemeProvider>
         </SafeAreaProvider>
       </View>
     </TableActionsProvider>

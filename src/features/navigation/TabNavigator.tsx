@@ -3,13 +3,11 @@ import type { ReactNode } from 'react'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useSnackbarOffset } from '@/components/ui/useSnackbarOffset'
 import { useIsWideLayout } from '@/design/layout'
-import { useTheme } from '@/design/ThemeProvider'
 import { TAB_BAR_HEIGHT, TabBar } from './TabBar'
 import { TABS } from './tabs'
 
 /** In the wide layout the sidebar has the tab bar, so this navigator shows none. */
 export function TabNavigator(): ReactNode {
-  const { colors } = useTheme()
   const { bottom } = useSafeAreaInsets()
   const isWideLayout = useIsWideLayout()
   useSnackbarOffset(isWideLayout ? 0 : TAB_BAR_HEIGHT)
@@ -18,10 +16,7 @@ export function TabNavigator(): ReactNode {
     <Tabs
       screenOptions={{
         headerShown: false,
-        sceneStyle: {
-          backgroundColor: colors.background,
-          paddingBottom: isWideLayout ? bottom : 0,
-        },
+        sceneStyle: { paddingBottom: isWideLayout ? bottom : 0 },
       }}
       tabBar={({ state }) =>
         !isWideLayout && <TabBar selectedRouteName={state.routes[state.index]?.name} />
