@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
-import { Button } from '@/components/ui/Button'
 import { Section } from '@/components/ui/Section'
 import { createRowRecord } from '@/domain/row'
 import { parseSyncFile, serializeSyncFile } from '@/domain/syncFile'
@@ -8,6 +7,7 @@ import type { CommandContext } from '@/features/app/commandContext'
 import { useServices } from '@/features/app/services'
 import type { FakeCloudDrive } from '../../test/FakeCloudDrive'
 import type { Fakes } from '../fakes/createFakes'
+import { ButtonRow } from './ButtonRow'
 import { OutcomeControl } from './OutcomeControl'
 
 const SLOW_DELAY_MS = 1_500
@@ -78,17 +78,12 @@ export function DrivePanel({
           initialValue={network.hasConnection ? 'connected' : 'disconnected'}
           onChange={(state) => network.setConnected(state === 'connected')}
         />
-        <View className="flex-row flex-wrap gap-x-2">
-          {Object.entries(FILE_ACTIONS).map(([label, action]) => (
-            <Button
-              key={label}
-              label={label}
-              variant="tinted"
-              size="small"
-              onPress={() => applyToFirstFile(action)}
-            />
-          ))}
-        </View>
+        <ButtonRow
+          buttons={Object.entries(FILE_ACTIONS).map(([label, action]) => ({
+            label,
+            onPress: () => applyToFirstFile(action),
+          }))}
+        />
       </View>
     </Section>
   )

@@ -1,11 +1,11 @@
 import { router } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
-import { Button, type ButtonProps } from '@/components/ui/Button'
 import { Section } from '@/components/ui/Section'
 import { TextField } from '@/components/ui/TextField'
 import type { DevServices } from '../createDevServices'
 import { simulateSiriRequest } from '../fakes/simulateSiriRequest'
+import { ButtonRow } from './ButtonRow'
 
 const SAMPLE_TEXT = [
   'Dairy\tMilk',
@@ -19,16 +19,6 @@ const SAMPLE_TEXT = [
 
 function createLines(lineCount: number): string {
   return Array.from({ length: lineCount }, (_, index) => `Item ${index + 1}`).join('\n')
-}
-
-function ButtonRow({ buttons }: { buttons: ButtonProps[] }): ReactNode {
-  return (
-    <View className="flex-row flex-wrap gap-x-2">
-      {buttons.map((button) => (
-        <Button key={button.label} variant="tinted" size="small" {...button} />
-      ))}
-    </View>
-  )
 }
 
 interface IntakePanelProps {

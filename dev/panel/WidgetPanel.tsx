@@ -35,7 +35,12 @@ export function WidgetPanel({ widgetHost }: { widgetHost: FakeWidgetHost }): Rea
     <Section title="Widget data" footnote={table ? undefined : 'No table is published.'}>
       {table && (
         <View className="gap-2">
-          <ScrollView horizontal role="radiogroup" contentContainerClassName="gap-2">
+          <ScrollView
+            horizontal
+            keyboardShouldPersistTaps="handled"
+            role="radiogroup"
+            contentContainerClassName="gap-2"
+          >
             {tables.map(({ id, name }) => (
               <Chip
                 key={id}
