@@ -1,7 +1,5 @@
 import type { LocalTime, Timestamp } from '@/domain/localTime'
 
-const US_DATE_TIME = /^(\d+)\/(\d+)\/(\d+)\D+(\d+):(\d+)$/
-
 const FORMAT_OPTIONS: Intl.DateTimeFormatOptions = {
   year: 'numeric',
   month: '2-digit',
@@ -23,8 +21,19 @@ function createFormatter(timeZone: string): Intl.DateTimeFormat {
   }
 }
 
+/**
+ * Hermes does not keep to `hourCycle`. On Android it formats the hour after midnight as 24, and on
+ * iOS the device's 12-hour setting can override it.
+ */
+function parseFormattedTime(text: string): LocalTime {
+  const [month, day, year, hourText, minute] = text.split(/\D+/)
+  const cycleLength = /[AP]M/.test(text) ? 12 : 24
+  const hour = (Number(hourText) % cycleLength) + (text.includes('PM') ? 12 : 0)
+  return `${year}-${month}-${day}T${String(hour).padStart(2, '0')}:${minute}`
+}
+
 export function toZonedLocalTime(timestamp: Timestamp, timeZone: string): LocalTime {
   const formatter = formattersByTimeZone.get(timeZone) ?? createFormatter(timeZone)
   formattersByTimeZone.set(timeZone, formatter)
-  return formatter.format(timestamp).replace(US_DATE_TIME, '$3-$1-$2T$4:$5')
+  return parseFormattedTime(formatter.format(timestamp))
 }
