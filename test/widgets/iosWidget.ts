@@ -61,7 +61,11 @@ export function createIosContext() {
   return { ...createTestContext(), widgetHost, nativeWidget: FakeNativeWidget.current }
 }
 
+/** Among the views in use, ViewRenderer.swift drops the children of all others. */
+const CONTAINER_TYPES = ['Button', 'HStackView', 'VStackView', 'ZStackView']
+
 function listNodes(node: ViewNode): ViewNode[] {
+  if (!CONTAINER_TYPES.includes(node.type)) return [node]
   const children = [node.props.children ?? []].flat().filter(Boolean)
   return [node, ...children.flatMap(listNodes)]
 }

@@ -1,4 +1,14 @@
-import { Button, Gauge, HStack, Image, Label, ProgressView, Text, VStack } from '@expo/ui/swift-ui'
+import {
+  Button,
+  Gauge,
+  HStack,
+  Image,
+  Label,
+  ProgressView,
+  Text,
+  VStack,
+  ZStack,
+} from '@expo/ui/swift-ui'
 import {
   accessibilityLabel,
   buttonStyle,
@@ -166,9 +176,18 @@ export function ChecklistLayout(
       return <Label systemImage={symbol} title={`${count} ${name}`} />
     }
     if (family === 'accessoryCircular') {
-      const style = [gaugeStyle('circularCapacity'), accessibilityLabel(`${name}, ${summary}`)]
-      const label = <Text modifiers={[lineLimit(1), minimumScaleFactor(0.4)]}>{count}</Text>
-      return <Gauge value={progress} currentValueLabel={label} modifiers={style} />
+      // expo-widgets does not render the labels of a Gauge.
+      return (
+        <ZStack>
+          <Gauge
+            value={progress}
+            modifiers={[gaugeStyle('circularCapacity'), accessibilityLabel(name)]}
+          />
+          <Text modifiers={[lineLimit(1), minimumScaleFactor(0.4), frame({ width: 40 })]}>
+            {count}
+          </Text>
+        </ZStack>
+      )
     }
     const nameStyle = [font({ size: 15, weight: 'bold' }), lineLimit(1)]
     return (
