@@ -1,6 +1,8 @@
+import { isUtf8 } from 'node:buffer'
+
 interface StoredFile {
   /** Null for a file that is listed under its own name but is not downloaded. */
-  text: string | null
+  bytes: Buffer | null
   mtimeMs: number
 }
 
@@ -17,6 +19,8 @@ export class MockCloudKitModule {
   canTransfer = true
   concurrentText: string | null = null
   downloadRequests: string[] = []
+  /** The files outside the container, by path. */
+  localFiles = new Map<string, Buffer>()
 
   private hasDirectory = false
   private files = new Map<string, StoredFile>()
@@ -26,8 +30,9 @@ export class MockCloudKitModule {
     Object.assign(this, new MockCloudKitModule())
   }
 
-  storeFile(path: string, text: string | null): void {
-    this.files.set(path, { text, mtimeMs: ++this.currentTimeMs })
+  storeFile(path: string, content: string | Buffer | null): void {
+    const bytes = typeof content === 'string' ? Buffer.from(content) : content
+    this.files.set(path, { bytes, mtimeMs: ++this.currentTimeMs })
   }
 
   async isCloudAvailable(): Promise<boolean> {
@@ -51,15 +56,22 @@ export class MockCloudKitModule {
   }
 
   async statFile(path: string): Promise<object> {
-    const { text, mtimeMs } = this.requireFile(path, 'ERR_FILE_NOT_FOUND')
-    const size = Buffer.byteLength(text ?? '')
+    const { bytes, mtimeMs } = this.requireFile(path, 'ERR_FILE_NOT_FOUND')
+    const size = bytes?.length ?? 0
     return { size, birthtimeMs: 0, mtimeMs, isDirectory: false, isFile: true }
   }
 
   async readFile(path: string): Promise<string> {
-    const { text } = this.requireFile(path, 'ERR_FILE_NOT_FOUND')
-    if (text === null || !this.canTransfer) throw createNativeError('ERR_READ_ERROR')
-    return text
+    const { bytes } = this.requireFile(path, 'ERR_FILE_NOT_FOUND')
+    if (!bytes || !this.canTransfer || !isUtf8(bytes)) throw createNativeError('ERR_READ_ERROR')
+    return bytes.toString()
+  }
+
+  async downloadFile(path: string, localPath: string): Promise<void> {
+    const { bytes } = this.requireFile(path, 'ERR_FILE_NOT_FOUND')
+    if (this.localFiles.has(localPath)) throw createNativeError('ERR_FILE_EXISTS')
+    if (!bytes || !this.canTransfer) throw createNativeError('ERR_WRITE_ERROR')
+    this.localFiles.set(localPath, bytes)
   }
 
   async createFile(path: string, text: string): Promise<void> {

@@ -1,3 +1,4 @@
+import { File, Paths } from 'expo-file-system'
 import {
   CloudStorage,
   CloudStorageError,
@@ -44,9 +45,17 @@ async function listFiles(): Promise<DriveFile[]> {
   return Promise.all(Array.from(new Set(fileNames), describeFile))
 }
 
+/** `CloudStorage.readFile` rejects invalid UTF-8, as in a file truncated inside a character. */
+async function decodeLocalCopy(fileName: string): Promise<string> {
+  const copy = new File(Paths.cache, 'drive-file-copy')
+  if (copy.exists) copy.delete()
+  await CloudStorage.downloadFile(fileName, decodeURI(copy.uri.replace('file://', '')), SCOPE)
+  return new TextDecoder().decode(await copy.bytes())
+}
+
 async function readFile(fileName: string): Promise<string> {
   try {
-    return await CloudStorage.readFile(fileName, SCOPE)
+    return await CloudStorage.readFile(fileName, SCOPE).catch(() => decodeLocalCopy(fileName))
   } catch (error) {
     const placeholderName = `.${fileName}.icloud`
     const hasPlaceholder = await CloudStorage.exists(placeholderName, SCOPE)
