@@ -13,6 +13,7 @@ interface StoredDocument {
 
 class MockDocumentProvider {
   hasPermission = true
+  isPickerCanceled = false
   canTransfer = true
   hasModificationTimes = true
   truncation: 'supported' | 'rejected' | 'ignored' = 'supported'
@@ -120,8 +121,10 @@ export class Directory {
   }
 
   static async pickDirectoryAsync(): Promise<Directory> {
-    if (!documentProvider.hasPermission)
+    if (documentProvider.isPickerCanceled) {
       throw new Error('The file picker was cancelled by the user')
+    }
+    if (!documentProvider.hasPermission) throw new Error('java.lang.SecurityException')
     return new Directory(`${TREE_URI}/`)
   }
 

@@ -109,13 +109,24 @@ test('edits made while sync was off merge when it is on again', async () => {
 })
 
 test.each([
-  ['refuse', 'refused', false],
-  ['offline', 'unreachable', true],
-] as const)('the drive mode %s gives %s and syncEnabled=%s', async (mode, result, syncEnabled) => {
+  ['refuse', 'refused'],
+  ['offline', 'unreachable'],
+] as const)('the drive mode %s is reported as %s', async (mode, expected) => {
   const { drive, deviceA } = await createSyncedDevices()
   drive.mode = mode
 
-  expect(await syncTables(deviceA)).toBe(result)
+  expect(await syncTables(deviceA)).toBe(expected)
+})
+
+test.each([
+  ['refuse', false],
+  ['offline', true],
+] as const)('the drive mode %s leaves syncEnabled=%s', async (mode, syncEnabled) => {
+  const { drive, deviceA } = await createSyncedDevices()
+  drive.mode = mode
+
+  await syncTables(deviceA)
+
   expect(await readSettings(deviceA.database)).toMatchObject({ syncEnabled })
 })
 

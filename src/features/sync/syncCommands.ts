@@ -8,6 +8,7 @@ import { refreshTables } from '@/features/reset/refreshTables'
 import type { WidgetContext } from '@/features/widgets/widgetContext'
 import {
   CloudDriveError,
+  PickerCanceledError,
   type CloudDriveErrorCode,
   type DriveProvider,
 } from '@/platform/cloudDrive/CloudDrive'
@@ -25,7 +26,7 @@ export interface SyncContext extends WidgetContext {
 /** `canceled` means that sync is off, or moved to another directory while it ran. */
 type SyncResult = 'synced' | 'canceled' | SyncErrorCode
 
-/** Turns sync on if the drive grants access. Otherwise returns the reason. */
+/** Turns sync on, or returns why the drive gave no access. Canceling the picker changes nothing. */
 export async function enableSync(context: SyncContext): Promise<CloudDriveErrorCode | null> {
   const settings = await readSettings(context.database)
   try {
@@ -33,6 +34,7 @@ export async function enableSync(context: SyncContext): Promise<CloudDriveErrorC
     await updateSettings(context, { syncEnabled: true, syncDirectoryUri })
     return null
   } catch (error) {
+    if (error instanceof PickerCanceledError) return null
     if (error instanceof CloudDriveError) return error.code
     throw error
   }

@@ -14,8 +14,8 @@ export interface SyncState {
   requestSync: () => Promise<void>
   /** Reads every file again, in case a drive's coarse modification times hid a change. */
   requestFullSync: () => Promise<void>
+  /** While sync is already on, lets the user pick another directory. */
   turnSyncOn: () => Promise<void>
-  changeDirectory: () => Promise<void>
   turnSyncOff: () => Promise<void>
 }
 
@@ -63,10 +63,6 @@ export function createSyncStore(context: SyncContext): SyncStore {
         const errorCode = await enableSync(context)
         set({ errorCode })
         if (errorCode === null) void requestSync()
-      },
-      async changeDirectory() {
-        // Canceling the picker keeps the current directory, and is no error.
-        if ((await enableSync(context)) === null) void requestSync()
       },
       async turnSyncOff() {
         await updateSettings(context, { syncEnabled: false })

@@ -24,7 +24,8 @@ export interface DriveProvider {
   readonly kind: 'iCloud' | 'directory'
   /**
    * Checks the account, or shows the directory picker at `currentDirectoryUri`. Resolves with the
-   * argument for `openDrive`, and rejects with the code `refused` if there is no access.
+   * argument for `openDrive`. Rejects with the code `refused` if there is no access, and with a
+   * `PickerCanceledError` if the user closes the picker.
    */
   requestAccess(currentDirectoryUri: string | null): Promise<string | null>
   openDrive(directoryUri: string | null): CloudDrive
@@ -45,4 +46,8 @@ export class CloudDriveError extends Error {
     super(`Cloud drive operation failed with code "${code}"`, { cause })
     this.code = code
   }
+}
+
+export class PickerCanceledError extends Error {
+  override readonly name = 'PickerCanceledError'
 }

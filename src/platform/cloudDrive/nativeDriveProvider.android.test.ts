@@ -1,6 +1,6 @@
 import { testCloudDriveContract } from '../../../test/cloudDrive/cloudDriveContract'
 import { documentProvider } from '../../../test/cloudDrive/mockExpoFileSystem'
-import type { CloudDrive } from './CloudDrive'
+import { PickerCanceledError, type CloudDrive } from './CloudDrive'
 import { nativeDriveProvider } from './nativeDriveProvider'
 
 jest.mock('expo-file-system', () =>
@@ -28,6 +28,12 @@ describe.each(['supported', 'rejected', 'ignored'] as const)('truncation is %s',
       failTransfers: () => (documentProvider.canTransfer = false),
     }
   })
+})
+
+test('closing the picker is not a refusal', async () => {
+  documentProvider.isPickerCanceled = true
+
+  await expect(nativeDriveProvider.requestAccess(null)).rejects.toThrow(PickerCanceledError)
 })
 
 test('a video in the directory is not listed', async () => {

@@ -1,5 +1,11 @@
 import { Directory, File, FileMode, type FileHandle } from 'expo-file-system'
-import { CloudDriveError, type CloudDrive, type DriveFile, type DriveProvider } from './CloudDrive'
+import {
+  CloudDriveError,
+  PickerCanceledError,
+  type CloudDrive,
+  type DriveFile,
+  type DriveProvider,
+} from './CloudDrive'
 
 const JSON_MIME_TYPE = 'application/json'
 
@@ -107,6 +113,11 @@ function openDrive(directoryUri: string | null): CloudDrive {
   }
 }
 
+/** Reads the message, because `error.code` derives from a class name that R8 obfuscates. */
+function isPickerCanceled(error: unknown): boolean {
+  return error instanceof Error && error.message.includes('cancelled by the user')
+}
+
 export const nativeDriveProvider: DriveProvider = {
   kind: 'directory',
   async requestAccess(currentDirectoryUri) {
@@ -114,8 +125,9 @@ export const nativeDriveProvider: DriveProvider = {
       const directory = await Directory.pickDirectoryAsync(currentDirectoryUri ?? undefined)
       return directory.uri
     } catch (error) {
-      // The picker offers no cloud drive to a user who is signed out, who can only cancel it.
-      throw new CloudDriveError('refused', error)
+      throw isPickerCanceled(error)
+        ? new PickerCanceledError()
+        : new CloudDriveError('refused', error)
     }
   },
   openDrive,
