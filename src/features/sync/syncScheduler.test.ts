@@ -92,6 +92,15 @@ describe('after launch', () => {
     expect(drive.getText(FILE_NAME)).toContain('"item":"Milk"')
   })
 
+  test('an edit is sent although the query for unsynced tables fails', async () => {
+    await renameItem(deviceA, 'x', 'Milk')
+    jest.spyOn(deviceA.database, 'queryAll').mockRejectedValueOnce(new Error('disk I/O error'))
+
+    await advanceSeconds(2)
+
+    expect(drive.getText(FILE_NAME)).toContain('"item":"Milk"')
+  })
+
   test('the status is syncing while the drive is slow', async () => {
     drive.delayMs = 10_000
 

@@ -29,7 +29,8 @@ export function startSyncScheduler(
 
   // A sync's own merges are changes too, but they leave no table unsynced.
   async function syncLocalChanges(): Promise<void> {
-    if (await hasUnsyncedTables(database)) await requestSync()
+    // If the query fails, the sync reports the database error.
+    if (await hasUnsyncedTables(database).catch(() => true)) await requestSync()
   }
 
   function scheduleChangeSync(): void {
