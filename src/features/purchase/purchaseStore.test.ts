@@ -9,44 +9,39 @@ function createTestStore({ initialAdFree = false } = {}) {
   return { billing, saveAdFree, showNotice, getState }
 }
 
-async function createPendingStore() {
+async function runPurchase(outcome: FakeBilling['purchaseOutcome']) {
   const store = createTestStore()
-  store.billing.setPurchaseOutcome('pending')
+  store.billing.purchaseOutcome = outcome
   await store.getState().sendRequest('purchase')
-  store.showNotice.mockClear()
   return store
 }
 
-describe('a purchase', () => {
-  test.each([
-    ['owned', 'owned', 'purchase.owned'],
-    ['pending', 'pending', 'purchase.pending'],
-    ['cancelled', 'notOwned', 'purchase.cancelled'],
-    ['failed', 'notOwned', 'purchase.failed'],
-  ] as const)('that ends %s gives status %s and notice %s', async (outcome, status, notice) => {
-    const { billing, getState, showNotice } = createTestStore()
-    billing.setPurchaseOutcome(outcome)
-
-    await getState().sendRequest('purchase')
+describe.each([
+  ['owned', 'owned', 'purchase.owned', [[true]]],
+  ['pending', 'pending', 'purchase.pending', []],
+  ['cancelled', 'notOwned', 'purchase.cancelled', []],
+  ['failed', 'notOwned', 'purchase.failed', []],
+] as const)('a purchase that ends %s', (outcome, status, notice, expectedWrites) => {
+  test(`gives the status ${status}`, async () => {
+    const { getState } = await runPurchase(outcome)
 
     expect(getState()).toMatchObject({ status, activeRequest: null })
+  })
+
+  test(`gives the notice ${notice}`, async () => {
+    const { showNotice } = await runPurchase(outcome)
+
     expect(showNotice.mock.calls).toEqual([[notice]])
   })
 
-  test.each([
-    ['owned', [[true]]],
-    ['pending', []],
-    ['cancelled', []],
-    ['failed', []],
-  ] as const)('that ends %s makes the adFree writes %j', async (outcome, expectedWrites) => {
-    const { billing, getState, saveAdFree } = createTestStore()
-    billing.setPurchaseOutcome(outcome)
-
-    await getState().sendRequest('purchase')
+  test('saves adFree only if it is owned', async () => {
+    const { saveAdFree } = await runPurchase(outcome)
 
     expect(saveAdFree.mock.calls).toEqual(expectedWrites)
   })
+})
 
+describe('a purchase', () => {
   test('opens one store dialog on a double tap', async () => {
     const { billing, getState } = createTestStore()
     const purchaseProduct = jest.spyOn(billing, 'purchaseProduct')
@@ -113,6 +108,16 @@ describe('a restore', () => {
     expect(getState().status).toBe('owned')
     expect(showNotice.mock.calls).toEqual([['restore.failed']])
   })
+
+  test('keeps ownership when an offline store answers from an empty cache', async () => {
+    const { billing, getState } = createTestStore({ initialAdFree: true })
+    billing.setConnection('offline')
+    jest.spyOn(billing, 'restorePurchases').mockResolvedValue('notOwned')
+
+    await getState().sendRequest('restore')
+
+    expect(getState().status).toBe('owned')
+  })
 })
 
 describe('a refresh', () => {
@@ -121,7 +126,8 @@ describe('a refresh', () => {
     ['notOwned', [['purchase.notOwned']]],
     ['pending', []],
   ] as const)('moves a pending purchase to %s with notices %j', async (status, notices) => {
-    const { billing, getState, showNotice } = await createPendingStore()
+    const { billing, getState, showNotice } = await runPurchase('pending')
+    showNotice.mockClear()
     billing.status = status
 
     await getState().refreshStatus()

@@ -26,6 +26,17 @@ interface PurchaseDependencies {
   showNotice: (notice: PurchaseNotice) => void
 }
 
+/** Offline, the store's empty cache reads as 'notOwned'. Only a price request needs a connection. */
+async function assertStoreReachable(billing: Billing): Promise<void> {
+  await billing.getProductPrice()
+}
+
+async function restorePurchases(billing: Billing): Promise<BillingResult> {
+  const result = await billing.restorePurchases()
+  if (result === 'notOwned') await assertStoreReachable(billing)
+  return result
+}
+
 /** Returns null when the store gives no reliable answer, so that `currentStatus` stays. */
 async function readStatus(
   billing: Billing,
@@ -33,8 +44,7 @@ async function readStatus(
 ): Promise<PurchaseStatus | null> {
   try {
     const status = await billing.getPurchaseStatus()
-    // Offline, an empty cache reads as 'notOwned'. The price request tells that from a refund.
-    if (status === 'notOwned' && currentStatus !== 'notOwned') await billing.getProductPrice()
+    if (status === 'notOwned' && currentStatus !== 'notOwned') await assertStoreReachable(billing)
     return status
   } catch {
     return null
@@ -96,7 +106,7 @@ export function createPurchaseStore({
           const result =
             request === 'purchase'
               ? await billing.purchaseProduct()
-              : await billing.restorePurchases()
+              : await restorePurchases(billing)
           showNotice(`${request}.${result}`)
           if (result !== 'cancelled') await applyStatus(result)
         } catch {
