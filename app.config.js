@@ -67,5 +67,6 @@ module.exports = {
     ],
     'expo-app-intents',
     './plugins/withAppActions',
+    './plugins/withCurrentIntent',
   ],
 }

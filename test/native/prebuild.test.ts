@@ -125,6 +125,15 @@ describe('Android', () => {
     })
   })
 
+  test.each([
+    ['discards a replayed intent before any module reads it', /ACTION_MAIN.*super\.onCreate/s],
+    ['stores a new intent for the initial URL', /fun onNewIntent[^}]*setIntent\(intent\)/],
+  ])('the main activity %s', (_description, expectedCode) => {
+    const source = readProjectFile('android/app/src/main/java/app/retick/MainActivity.kt')
+
+    expect(source).toMatch(expectedCode)
+  })
+
   test('the main activity references shortcuts.xml', async () => {
     const activity = AndroidConfig.Manifest.getMainActivityOrThrow(await readManifest())
 
