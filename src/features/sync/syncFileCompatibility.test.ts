@@ -4,7 +4,7 @@ import { createSyncDevice, readDocuments, syncDevices } from '../../../test/sync
 import { readRows } from '../../../test/tableHelpers'
 
 // Users' drives hold files like this one, so the fixture never changes.
-const text = readFileSync(require.resolve('../../../test/fixtures/syncFileV1.json'), 'utf8')
+const text = readFileSync(require.resolve('../../../test/fixtures/syncFileVersion1.json'), 'utf8')
 const { table, rows } = JSON.parse(text)
 
 async function receiveFixture() {

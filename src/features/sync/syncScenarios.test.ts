@@ -60,7 +60,7 @@ describe('with x checked on both devices', () => {
     await syncBoth('03-01T07:00')
   })
 
-  test('a device that opens in the evening keeps the checks of that morning', async () => {
+  test('scenario 12: a device that opens in the evening keeps the checks of that morning', async () => {
     await setItemChecked(setTime(deviceA, '03-02T07:00'), TABLE_ID, 'x')
 
     await syncBoth('03-02T20:00')
@@ -68,7 +68,7 @@ describe('with x checked on both devices', () => {
     await expectRowsOnBoth(['x*', 'y'])
   })
 
-  test('a reset does not bring back a deleted row', async () => {
+  test('scenario 15: a reset does not bring back a deleted row', async () => {
     await deleteItem(setTime(deviceA, '03-01T09:00'), 'x')
 
     await syncBoth('03-02T20:00')
@@ -79,17 +79,20 @@ describe('with x checked on both devices', () => {
   test.each([
     ['03-02T20:00', ['x*', 'y']],
     ['03-03T05:00', ['x', 'y']],
-  ])('an undone reset lasts until the next slot: at %s the rows are %j', async (time, expected) => {
-    await refreshTables(setTime(deviceA, '03-02T05:01'))
-    const [entry] = await listHistoryEntries(deviceA.database)
-    await restoreHistoryEntries(deviceA, [entry.id])
+  ])(
+    'scenario 20: an undone reset lasts until the next slot: at %s the rows are %j',
+    async (time, expected) => {
+      await refreshTables(setTime(deviceA, '03-02T05:01'))
+      const [entry] = await listHistoryEntries(deviceA.database)
+      await restoreHistoryEntries(deviceA, [entry.id])
 
-    await syncBoth('03-02T20:00')
+      await syncBoth('03-02T20:00')
 
-    expect(await readRows(setTime(deviceB, time), TABLE_ID)).toEqual(expected)
-  })
+      expect(await readRows(setTime(deviceB, time), TABLE_ID)).toEqual(expected)
+    },
+  )
 
-  test('a changed reset time gives one completion record', async () => {
+  test('scenario 25: a changed reset time gives one completion record', async () => {
     await setSchedule(setTime(deviceA, '03-01T10:00'), TABLE_ID, createDailySchedule('09:00'))
 
     await syncBoth('03-02T20:00')
@@ -98,7 +101,7 @@ describe('with x checked on both devices', () => {
   })
 })
 
-test('a check that arrives after its slot is already cleared', async () => {
+test('scenario 13: a check that arrives after its slot is already cleared', async () => {
   await addRow(setTime(deviceA, '03-01T22:00'), 'z*')
 
   await syncBoth('03-02T06:00')
@@ -106,7 +109,7 @@ test('a check that arrives after its slot is already cleared', async () => {
   await expectRowsOnBoth(['x', 'y', 'z'])
 })
 
-test('a rename and a check of one row both survive', async () => {
+test('scenario 14: a rename and a check of one row both survive', async () => {
   await renameItem(setTime(deviceA, '03-01T09:00'), 'x', 'Oat milk')
   await setItemChecked(setTime(deviceB, '03-01T09:05'), TABLE_ID, 'x')
 
@@ -116,18 +119,21 @@ test('a rename and a check of one row both survive', async () => {
 })
 
 test.each([
-  ['row', (device: SyncDevice) => deleteItem(device, 'x'), ['y']],
-  ['table', (device: SyncDevice) => deleteTable(device, TABLE_ID), null],
-])('a purged %s does not return from an offline device', async (_kind, deleteRecord, expected) => {
-  await deleteRecord(setTime(deviceA, '03-01T09:00'))
-  await syncDevices(setTime(deviceA, '04-05T09:00'))
+  [16, 'row', (device: SyncDevice) => deleteItem(device, 'x'), ['y']],
+  [17, 'table', (device: SyncDevice) => deleteTable(device, TABLE_ID), null],
+])(
+  'scenario %i: a purged %s does not return from an offline device',
+  async (_number, _kind, deleteRecord, expected) => {
+    await deleteRecord(setTime(deviceA, '03-01T09:00'))
+    await syncDevices(setTime(deviceA, '04-05T09:00'))
 
-  await syncBoth('04-15T09:00')
+    await syncBoth('04-15T09:00')
 
-  await expectRowsOnBoth(expected)
-})
+    await expectRowsOnBoth(expected)
+  },
+)
 
-test('turning reset off revives no expired check on the other device', async () => {
+test('scenario 18: turning reset off revives no expired check on the other device', async () => {
   await setItemChecked(setTime(deviceA, '03-01T07:00'), TABLE_ID, 'x')
   setTime(deviceA, '03-02T10:00')
   await setSchedule(deviceA, TABLE_ID, { ...createDailySchedule(), mode: 'off' })
@@ -138,7 +144,7 @@ test('turning reset off revives no expired check on the other device', async () 
   await expectRowsOnBoth(['x', 'y*'])
 })
 
-test('each device resets at the slot of its own time zone', async () => {
+test('scenario 19: each device resets at the slot of its own time zone', async () => {
   deviceA.clock.setTimeZone('America/Los_Angeles')
   deviceB.clock.setTimeZone('Europe/Berlin')
   await setItemChecked(setTime(deviceA, '03-01T18:00'), TABLE_ID, 'x')
@@ -149,7 +155,7 @@ test('each device resets at the slot of its own time zone', async () => {
   expect(await readRows(deviceB, TABLE_ID)).toEqual(['x', 'y'])
 })
 
-test('an edit wins over the value that it replaced, although its clock is behind', async () => {
+test('scenario 21: an edit wins over the value that it replaced, although its clock is behind', async () => {
   await renameItem(setTime(deviceA, '03-01T09:10'), 'x', 'old')
   await syncDevices(deviceA, setTime(deviceB, '03-01T09:00'))
   await renameItem(deviceB, 'old', 'new')
@@ -159,7 +165,7 @@ test('an edit wins over the value that it replaced, although its clock is behind
   await expectRowsOnBoth(['new', 'y'])
 })
 
-test('simultaneous edits of one cell keep the greater value', async () => {
+test('scenario 22: simultaneous edits of one cell keep the greater value', async () => {
   await renameItem(setTime(deviceA, '03-01T09:00'), 'x', 'Apple')
   await renameItem(setTime(deviceB, '03-01T09:00'), 'x', 'Pear')
 
@@ -168,7 +174,7 @@ test('simultaneous edits of one cell keep the greater value', async () => {
   await expectRowsOnBoth(['Pear', 'y'])
 })
 
-describe('when each device adds the last row within the limit', () => {
+describe('scenario 23: when each device adds the last row within the limit', () => {
   beforeEach(async () => {
     ;({ deviceA, deviceB } = await createSyncedDevices(Array(1999).fill('row')))
     await addRow(deviceA, 'from A')
@@ -185,7 +191,7 @@ describe('when each device adds the last row within the limit', () => {
   })
 })
 
-test('checks from two devices add up to one completion record', async () => {
+test('scenario 24: checks from two devices add up to one completion record', async () => {
   await setItemChecked(setTime(deviceA, '03-01T07:00'), TABLE_ID, 'x')
   await setItemChecked(setTime(deviceB, '03-01T08:00'), TABLE_ID, 'y')
   await refreshTables(setTime(deviceA, '03-02T06:00'))
