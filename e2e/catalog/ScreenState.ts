@@ -1,9 +1,6 @@
 import type { Page } from '@playwright/test'
 import { expect } from '../fixtures'
 
-/** A Wednesday at 07:12 in the tests' time zone, so that every run shows the same dates. */
-const START_TIMESTAMP = Date.parse('2027-01-06T07:12:00-05:00')
-
 export interface ScreenState {
   name: string
   /** Text that is visible once the state is reached. */
@@ -21,10 +18,6 @@ export async function waitForText(page: Page, text: string | RegExp) {
 }
 
 export async function openState(page: Page, state: ScreenState) {
-  await page.evaluate(
-    (timestamp) => retickDev.services.clock.setOffset(Math.ceil((timestamp - Date.now()) / 60_000)),
-    START_TIMESTAMP,
-  )
   if (!state.isFreshInstall) await page.evaluate(() => retickDev.loadSampleTables())
   await state.runSteps?.(page)
   await waitForText(page, state.expectedText)

@@ -1,5 +1,6 @@
+import { navigateTo } from '../appPage'
 import type { ScreenState } from './ScreenState'
-import { executeSql, navigateTo } from './steps'
+import { executeSql } from './steps'
 
 export const app: ScreenState[] = [
   {

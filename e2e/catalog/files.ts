@@ -1,7 +1,8 @@
 import { readFile } from 'node:fs/promises'
 import type { Page } from '@playwright/test'
+import { navigateTo } from '../appPage'
 import type { ScreenState } from './ScreenState'
-import { longPressByRole, navigateTo, tapButtons } from './steps'
+import { longPressByRole, tapButtons } from './steps'
 
 const CSV_TEXT =
   'checked,Room,Task\ntrue,Kitchen,Descale the kettle\nfalse,Kitchen,Clean the oven\nfalse,Hall,Test the smoke alarm\n'

@@ -1,26 +1,7 @@
-import type { Page } from '@playwright/test'
+import { navigateTo, seedTable } from '../appPage'
 import { startTouchDrag } from '../touchInput'
 import type { ScreenState } from './ScreenState'
-import { executeSql, LONG_NAME, navigateTo, tapButtons, tapByRole } from './steps'
-
-/** Opens a table with each text at its maximum length, several scripts and 40 categories. */
-function openLongTextTable(page: Page) {
-  return page.evaluate(async (name) => {
-    const cells = [
-      ['🧸 おもちゃ', '着替えとタオルを二枚ずつ 👕'],
-      ['ملابس', 'معطف واق من المطر وحذاء احتياطي'],
-      [name, 'Fold the tent and count the pegs. '.repeat(15).slice(0, 500)],
-      ...Array.from({ length: 37 }, (_, index) => [`Box ${index + 1}`, 'Spare parts']),
-    ]
-    const tableId = await retickDev.createTable({
-      name,
-      categoryLabel: 'Where it is stored 1',
-      itemLabel: 'What we need to pack',
-      rows: cells.map(([category = '', item = '']) => ({ checked: false, category, item })),
-    })
-    retickDev.navigate(`/table/${tableId}`)
-  }, LONG_NAME)
-}
+import { executeSql, searchRows, tapButtons, tapByRole } from './steps'
 
 export const grid: ScreenState[] = [
   {
@@ -67,7 +48,7 @@ export const grid: ScreenState[] = [
     name: 'empty',
     expectedText: 'Paste a list',
     async runSteps(page) {
-      const tableId = await page.evaluate(() => retickDev.createTable({ name: 'Beach day' }))
+      const tableId = await seedTable(page, 'Beach day')
       await navigateTo(page, `/table/${tableId}`)
     },
   },
@@ -85,8 +66,7 @@ export const grid: ScreenState[] = [
     name: 'search-hit',
     expectedText: '4 of 11 checked',
     async runSteps(page) {
-      await tapButtons(page, 'Search all tables')
-      await page.getByRole('searchbox').fill('adapter')
+      await searchRows(page, 'adapter')
       await tapButtons(page, /in Lisbon trip$/)
     },
   },
@@ -114,5 +94,4 @@ export const grid: ScreenState[] = [
       await tapButtons(page, 'Done')
     },
   },
-  { name: 'long-text', expectedText: '0 of 40 checked', runSteps: openLongTextTable },
 ]

@@ -1,5 +1,6 @@
+import { navigateTo } from '../appPage'
 import { waitForText, type ScreenState } from './ScreenState'
-import { longPressByRole, navigateTo, tapButtons } from './steps'
+import { longPressByRole, tapButtons } from './steps'
 
 export const history: ScreenState[] = [
   {

@@ -2,6 +2,7 @@ import { app } from './app'
 import { files } from './files'
 import { grid } from './grid'
 import { history } from './history'
+import { longText } from './longText'
 import type { ScreenState } from './ScreenState'
 import { search } from './search'
 import { settings } from './settings'
@@ -16,6 +17,7 @@ const AREAS = {
   files,
   grid,
   history,
+  longText,
   search,
   settings,
   share,

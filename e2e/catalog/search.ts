@@ -1,11 +1,5 @@
-import type { Page } from '@playwright/test'
 import type { ScreenState } from './ScreenState'
-import { tapButtons } from './steps'
-
-async function searchRows(page: Page, query: string) {
-  await tapButtons(page, 'Search all tables')
-  await page.getByRole('searchbox').fill(query)
-}
+import { searchRows } from './steps'
 
 export const search: ScreenState[] = [
   {

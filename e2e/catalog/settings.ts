@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test'
 import type { FakeBilling } from '../../dev/fakes/FakeBilling'
+import { navigateTo } from '../appPage'
 import type { ScreenState } from './ScreenState'
-import { navigateTo, tapButtons } from './steps'
+import { tapButtons } from './steps'
 
 async function openSettings(page: Page, connection: FakeBilling['connection'] = 'online') {
   await page.evaluate((value) => retickDev.services.billing.setConnection(value), connection)

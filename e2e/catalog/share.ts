@@ -1,13 +1,9 @@
-import type { Page } from '@playwright/test'
+import { navigateTo } from '../appPage'
 import type { ScreenState } from './ScreenState'
-import { navigateTo, tapButtons } from './steps'
+import { shareText, tapButtons } from './steps'
 
 const SHARED_TEXT =
   'Dairy\tMilk\n[x] Dairy\tParmesan\nPantry\tArborio rice\nProduce\t2 shallots\nStock\nWhite wine\nThyme'
-
-function shareText(page: Page, text: string) {
-  return page.evaluate((value) => retickDev.services.shareReceiver.shareText(value), text)
-}
 
 export const share: ScreenState[] = [
   { name: 'rows', expectedText: 'Add 7 rows to', runSteps: (page) => shareText(page, SHARED_TEXT) },

@@ -2,8 +2,6 @@ import type { Page } from '@playwright/test'
 
 type Role = Parameters<Page['getByRole']>[0]
 
-export const LONG_NAME = 'Everything for the long weekend at the lake with our cousins'
-
 export function tapByRole(page: Page, role: Role, name: string | RegExp) {
   return page.getByRole(role, { name, exact: true }).last().click()
 }
@@ -16,8 +14,13 @@ export function longPressByRole(page: Page, role: Role, name: RegExp) {
   return page.getByRole(role, { name }).click({ delay: 800 })
 }
 
-export function navigateTo(page: Page, href: string) {
-  return page.evaluate((target) => retickDev.navigate(target), href)
+export async function searchRows(page: Page, query: string) {
+  await tapButtons(page, 'Search all tables')
+  await page.getByRole('searchbox').fill(query)
+}
+
+export function shareText(page: Page, text: string) {
+  return page.evaluate((value) => retickDev.services.shareReceiver.shareText(value), text)
 }
 
 export function executeSql(page: Page, sql: string) {

@@ -1,5 +1,5 @@
 import type { ScreenState } from './ScreenState'
-import { LONG_NAME, longPressByRole, tapButtons } from './steps'
+import { longPressByRole, tapButtons } from './steps'
 
 export const tables: ScreenState[] = [
   { name: 'list', expectedText: 'Retick without ads' },
@@ -37,20 +37,6 @@ export const tables: ScreenState[] = [
       ),
   },
   {
-    name: 'long-names',
-    expectedText: LONG_NAME,
-    isFreshInstall: true,
-    runSteps: (page) =>
-      page.evaluate(async (longName) => {
-        for (const name of [longName, 'W'.repeat(60), '🎒 保育園の持ち物', 'حقيبة الطوارئ']) {
-          await retickDev.createTable({
-            name,
-            rows: [{ checked: false, category: '', item: name }],
-          })
-        }
-      }, LONG_NAME),
-  },
-  {
     name: 'new-table',
     expectedText: 'Start from',
     runSteps: (page) => tapButtons(page, 'New table'),
@@ -60,6 +46,15 @@ export const tables: ScreenState[] = [
     expectedText: 'Name required',
     isKeyboardOpen: true,
     runSteps: (page) => tapButtons(page, 'New table', 'Create table'),
+  },
+  {
+    name: 'discard',
+    expectedText: 'Discard changes?',
+    async runSteps(page) {
+      await tapButtons(page, 'New table')
+      await page.getByRole('textbox', { name: 'Table name' }).fill('Beach day')
+      await tapButtons(page, 'Cancel')
+    },
   },
   {
     name: 'icon-picker',

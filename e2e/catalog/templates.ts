@@ -1,18 +1,17 @@
 import type { Page } from '@playwright/test'
-import { waitForText, type ScreenState } from './ScreenState'
-import { longPressByRole, navigateTo, tapButtons } from './steps'
+import { navigateTo } from '../appPage'
+import type { ScreenState } from './ScreenState'
+import { longPressByRole, tapButtons } from './steps'
 
 async function saveTemplate(page: Page) {
   await longPressByRole(page, 'button', /^Lisbon trip/)
-  await tapButtons(page, 'Save as template')
-  await waitForText(page, 'Saved “Lisbon trip”')
-  await navigateTo(page, '/templates')
+  await tapButtons(page, 'Save as template', 'View')
 }
 
 export const templates: ScreenState[] = [
   {
     name: 'none-saved',
-    expectedText: 'No saved templates yet',
+    expectedText: 'No saved templates',
     runSteps: (page) => navigateTo(page, '/templates'),
   },
   { name: 'saved', expectedText: '11 rows', runSteps: saveTemplate },
