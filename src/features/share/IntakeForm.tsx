@@ -5,6 +5,7 @@ import { FormScreen } from '@/components/ui/FormScreen'
 import { NameSheet } from '@/components/ui/NameSheet'
 import { Notice } from '@/components/ui/Notice'
 import { SectionLabel } from '@/components/ui/Section'
+import { useAndroidBack } from '@/components/ui/useAndroidBack'
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard'
 import { MAX_ROW_COUNT } from '@/domain/limits'
 import type { RowContent } from '@/domain/row'
@@ -42,6 +43,7 @@ export function IntakeForm({
   const [tableId, setTableId] = useState(initialTable?.id ?? null)
   const [newTableName, setNewTableName] = useState(initialTableName)
   const [isNameSheetOpen, setIsNameSheetOpen] = useState(false)
+  const [isEditing, setIsEditing] = useState(false)
   const { discardSheet, disableGuard, isLeaving } = useDiscardGuard(
     content.text !== initialContent.text,
   )
@@ -49,6 +51,8 @@ export function IntakeForm({
   const table = tables.find(({ id }) => id === tableId)
   const hasTables = tables.length > 0
   const openNameSheet = (): void => setIsNameSheetOpen(true)
+  const closeEditor = (): void => setIsEditing(false)
+  useAndroidBack(closeEditor, isEditing)
 
   function submitToNewTable(name: string): void {
     setNewTableName(name)
@@ -62,6 +66,8 @@ export function IntakeForm({
         label={textLabel}
         content={content}
         table={table}
+        isEditing={isEditing}
+        onEdit={() => setIsEditing(true)}
         onChangeText={(text) => setContent({ text, rows: parseText(text) })}
       />
       <LimitNotices
@@ -86,7 +92,12 @@ export function IntakeForm({
   )
 
   return (
-    <FormScreen title={t('share.title')} isScrollable={false} footer={footer}>
+    <FormScreen
+      title={t('share.title')}
+      isScrollable={false}
+      action={isEditing ? { label: t('common.done'), onPress: closeEditor } : undefined}
+      footer={footer}
+    >
       <TablePicker
         header={header}
         tables={tables}

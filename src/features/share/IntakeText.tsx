@@ -1,10 +1,8 @@
-import { useState, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Button } from '@/components/ui/Button'
 import { RowPreview } from '@/components/ui/RowPreview'
 import { Section } from '@/components/ui/Section'
 import { TextField } from '@/components/ui/TextField'
-import { useAndroidBack } from '@/components/ui/useAndroidBack'
 import type { RowContent } from '@/domain/row'
 import type { TableRecord } from '@/domain/table'
 
@@ -21,15 +19,21 @@ interface IntakeTextProps {
   content: IntakeContent
   /** Supplies the colors of the preview. */
   table?: TableRecord
+  isEditing: boolean
+  onEdit: () => void
   onChangeText: (text: string) => void
 }
 
 /** Shows the text as the rows that it will become, or in an editor. */
-export function IntakeText({ label, content, table, onChangeText }: IntakeTextProps): ReactNode {
+export function IntakeText({
+  label,
+  content,
+  table,
+  isEditing,
+  onEdit,
+  onChangeText,
+}: IntakeTextProps): ReactNode {
   const { t } = useTranslation()
-  const [isEditing, setIsEditing] = useState(false)
-  const closeEditor = (): void => setIsEditing(false)
-  useAndroidBack(closeEditor, isEditing)
 
   if (isEditing) {
     return (
@@ -41,21 +45,14 @@ export function IntakeText({ label, content, table, onChangeText }: IntakeTextPr
           label={label}
           value={content.text}
           onChangeText={onChangeText}
-          className="h-40 leading-6"
-        />
-        <Button
-          variant="text"
-          size="small"
-          label={t('common.done')}
-          onPress={closeEditor}
-          className="-mb-4 self-end px-3.5"
+          className="h-[136px] leading-6"
         />
       </Section>
     )
   }
 
   const isEditable = content.text.length <= MAX_EDITABLE_LENGTH
-  const editAction = { label: t('share.editText'), onPress: () => setIsEditing(true) }
+  const editAction = { label: t('share.editText'), onPress: onEdit }
   return (
     <Section title={label} footnote={isEditable ? undefined : t('share.tooLongToEdit')}>
       <RowPreview
