@@ -31,12 +31,12 @@ function RestoredLabel(): ReactNode {
 /** The separator lies in the gap before the time, so it is clipped when the time wraps. */
 function NameAndTime({ name, time }: { name: string; time: string }): ReactNode {
   return (
-    <View className="flex-row flex-wrap gap-x-3 overflow-hidden">
+    <View className="flex-row flex-wrap gap-x-3.5 overflow-hidden">
       <Text variant="caption" numberOfLines={1} className="max-w-full">
         {name}
       </Text>
       <View>
-        <Text variant="caption" className="absolute -left-3 w-3 text-center">
+        <Text variant="caption" className="absolute -left-3.5 w-3.5 text-center">
           ·
         </Text>
         <Text variant="caption">{time}</Text>

@@ -8,7 +8,6 @@ import { EmptyState } from '@/components/ui/EmptyState'
 import { FormScreen } from '@/components/ui/FormScreen'
 import { ProgressBar } from '@/components/ui/ProgressBar'
 import { Spinner } from '@/components/ui/Spinner'
-import { Text } from '@/components/ui/Text'
 import { useAnnouncement } from '@/components/ui/useAnnouncement'
 import { RestorePreview } from '@/features/backup/RestorePreview'
 import { ImportForm } from './ImportForm'
@@ -24,16 +23,15 @@ function ReadingIndicator({ fileName, progress }: ReadingIndicatorProps): ReactN
   const label = t('importing.reading', { fileName })
   useAnnouncement(label)
   return (
-    <View className="flex-1 justify-center gap-4 px-10 pb-16">
-      {progress === undefined ? (
-        <Spinner tone="primary" />
-      ) : (
-        <ProgressBar value={progress} maxValue={1} label={label} />
-      )}
-      <Text tone="muted" className="text-center">
-        {label}
-      </Text>
-    </View>
+    <EmptyState illustration="import" title={t('importing.readingTitle')} message={label}>
+      <View className="h-[50px] justify-center">
+        {progress === undefined ? (
+          <Spinner tone="primary" />
+        ) : (
+          <ProgressBar value={progress} maxValue={1} label={label} />
+        )}
+      </View>
+    </EmptyState>
   )
 }
 
@@ -53,7 +51,7 @@ export function ImportScreen(): ReactNode {
     <FormScreen title={t(`${keyPrefix}.title`)} isScrollable={false}>
       {state.kind === 'idle' && (
         <EmptyState
-          illustration={kind === 'backup' ? 'history' : 'tables'}
+          illustration={kind === 'backup' ? 'history' : 'import'}
           title={t(`${keyPrefix}.introTitle`)}
           message={t(`${keyPrefix}.introMessage`)}
         >

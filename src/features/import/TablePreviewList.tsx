@@ -5,7 +5,7 @@ import { View } from 'react-native'
 import { Icon } from '@/components/ui/Icon'
 import { ListRow } from '@/components/ui/ListRow'
 import { PreviewRow } from '@/components/ui/RowPreview'
-import { Text } from '@/components/ui/Text'
+import { MAX_HEADER_FONT_SCALE, Text } from '@/components/ui/Text'
 import { useTheme } from '@/design/ThemeProvider'
 import { assignCategoryColors } from '@/domain/categoryColors'
 import { MAX_ROW_COUNT } from '@/domain/limits'
@@ -13,6 +13,19 @@ import type { ParsedTable } from '@/domain/parseTableFile'
 import type { RowContent } from '@/domain/row'
 import { DEFAULT_TABLE_VALUES } from '@/domain/table'
 import { normalizeCellText } from '@/domain/text'
+
+function ColumnLabel({ label, color }: { label: string; color: string }): ReactNode {
+  return (
+    <Text
+      numberOfLines={2}
+      maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+      className="py-1.5 font-semibold text-sm"
+      style={{ color }}
+    >
+      {label}
+    </Text>
+  )
+}
 
 function ColumnLabels({ table }: { table: ParsedTable }): ReactNode {
   const { text: color, tint } = useTheme().palette[table.color ?? DEFAULT_TABLE_VALUES.color]
@@ -25,14 +38,10 @@ function ColumnLabels({ table }: { table: ParsedTable }): ReactNode {
         <Icon icon={Check} color={color} size={16} />
       </View>
       <View className="w-[31%] min-w-[100px] justify-center border-l border-border px-2.5">
-        <Text numberOfLines={1} className="font-semibold text-sm" style={{ color }}>
-          {table.categoryLabel}
-        </Text>
+        <ColumnLabel label={table.categoryLabel} color={color} />
       </View>
       <View className="flex-1 justify-center border-l border-border px-3">
-        <Text numberOfLines={1} className="font-semibold text-sm" style={{ color }}>
-          {table.itemLabel}
-        </Text>
+        <ColumnLabel label={table.itemLabel} color={color} />
       </View>
     </View>
   )

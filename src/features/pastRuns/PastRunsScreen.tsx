@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text'
 import { listPastRuns } from '@/domain/pastRuns'
 import type { TableRecord } from '@/domain/table'
 import { useLocalTime } from '@/features/app/useLocalTime'
-import { NotFoundScreen } from '@/features/navigation/NotFoundScreen'
+import { TableRemovedScreen } from '@/features/grid/TableRemovedScreen'
 import { useNextReset } from '@/features/reset/useNextReset'
 import { useRouteTable } from '@/features/reset/useRouteTable'
 import { RunChart } from './RunChart'
@@ -64,7 +64,7 @@ export function PastRunsScreen(): ReactNode {
   const { t } = useTranslation()
   const table = useRouteTable()
   if (table === undefined) return null
-  if (table === null) return <NotFoundScreen />
+  if (table === null) return <TableRemovedScreen />
   return (
     <DetailScreen
       title={table.name}

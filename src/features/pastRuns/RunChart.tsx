@@ -42,14 +42,18 @@ function UpcomingBar(): ReactNode {
 /** Draws the latest of `runs`, which are newest first, from the oldest to the newest. */
 export function RunChart({ table, runs }: { table: TableRecord; runs: PastRun[] }): ReactNode {
   const { t } = useTranslation()
-  const { formatDate } = useDateFormatter()
+  const { formatDate, formatDateRange } = useDateFormatter()
   const { fill } = useTheme().palette[table.color]
   const chartRuns = runs.slice(0, BAR_COUNT).reverse()
   const upcomingBarCount = BAR_COUNT - chartRuns.length
   const boundaryDates = chartRuns
     .filter((_, index) => index === 0 || index === chartRuns.length - 1)
-    .map((run) => formatDate(getSingleRunDate(run, table.schedule.time) ?? run.endDate, 'short'))
-  const axisLabels = upcomingBarCount === 0 ? boundaryDates : [boundaryDates.join(' – ')]
+    .map((run) => getSingleRunDate(run, table.schedule.time) ?? run.endDate)
+  const [firstDate, lastDate] = boundaryDates
+  const axisLabels =
+    upcomingBarCount > 0 && firstDate && lastDate
+      ? [formatDateRange(firstDate, lastDate)]
+      : boundaryDates.map((date) => formatDate(date, 'short'))
   const label = t('pastRuns.chartLabel', {
     count: chartRuns.length,
     completeCount: chartRuns.filter(isComplete).length,

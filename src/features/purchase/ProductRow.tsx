@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/Button'
 import { Icon } from '@/components/ui/Icon'
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow'
 import { Spinner } from '@/components/ui/Spinner'
-import { useIsLargeText } from '@/features/settings/useIsLargeText'
+import { useIsLargeText } from '@/design/layout'
 import { usePurchase } from './PurchaseProvider'
 
 /** The "Remove ads" row, in each state of the purchase. */

@@ -9,7 +9,7 @@ import { isSameSchedule, isScheduleValid, RESET_MODES, type Schedule } from '@/d
 import type { TableRecord } from '@/domain/table'
 import { useServices } from '@/features/app/services'
 import { useCommand } from '@/features/app/useCommand'
-import { NotFoundScreen } from '@/features/navigation/NotFoundScreen'
+import { TableRemovedScreen } from '@/features/grid/TableRemovedScreen'
 import { navigateBack } from '@/lib/navigateBack'
 import { MonthDayPicker, WeekdayPicker } from './DayPickers'
 import { NextResetCard } from './NextResetCard'
@@ -87,5 +87,5 @@ function ScheduleForm({ table }: { table: TableRecord }): ReactNode {
 export function AutoResetScreen(): ReactNode {
   const table = useRouteTable()
   if (table === undefined) return null
-  return table ? <ScheduleForm table={table} /> : <NotFoundScreen />
+  return table ? <ScheduleForm table={table} /> : <TableRemovedScreen />
 }

@@ -26,7 +26,7 @@ interface WeekdayPickerProps {
 export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): ReactNode {
   const { t } = useTranslation()
   const { orderedWeekdays, formatWeekday } = useDateFormatter()
-  const columnClassName = useFitsSevenColumns() ? 'w-[14.28%]' : 'w-[24%]'
+  const isSingleRow = useFitsSevenColumns()
 
   function toggleWeekday(weekday: number): void {
     if (weekdays.includes(weekday)) onChange(weekdays.filter((selected) => selected !== weekday))
@@ -44,10 +44,15 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): React
           <DayButton
             key={weekday}
             role="checkbox"
-            text={formatWeekday(weekday, 'narrow')}
+            // In two rows, position no longer tells Tuesday from Thursday.
+            text={
+              isSingleRow
+                ? formatWeekday(weekday, 'narrow')
+                : formatWeekday(weekday, 'short').slice(0, 2)
+            }
             label={formatWeekday(weekday, 'long')}
             isSelected={weekdays.includes(weekday)}
-            className={columnClassName}
+            className={isSingleRow ? 'w-[14.28%]' : 'w-[24%]'}
             onPress={() => toggleWeekday(weekday)}
           />
         ))}

@@ -6,6 +6,7 @@ import { View, type TextInput } from 'react-native'
 import { Button } from '@/components/ui/Button'
 import { Icon } from '@/components/ui/Icon'
 import { IconButton } from '@/components/ui/IconButton'
+import { MAX_HEADER_FONT_SCALE } from '@/components/ui/Text'
 import { TextField } from '@/components/ui/TextField'
 import { MAX_CELL_LENGTHS } from '@/domain/limits'
 import { navigateBack } from '@/lib/navigateBack'
@@ -55,7 +56,12 @@ export function SearchField({ query, onChangeQuery }: SearchFieldProps): ReactNo
           }
         />
       </View>
-      <Button variant="text" label={t('common.cancel')} onPress={navigateBack} />
+      <Button
+        variant="text"
+        label={t('common.cancel')}
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        onPress={navigateBack}
+      />
     </View>
   )
 }

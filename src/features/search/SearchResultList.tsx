@@ -52,13 +52,13 @@ function MatchSummary({ matchCounts }: { matchCounts: MatchCounts | undefined })
   )
 }
 
-function GroupHeader({
-  table,
-  matchCount,
-}: {
+interface GroupHeaderProps {
   table: TableRecord
   matchCount?: number
-}): ReactNode {
+}
+
+function GroupHeader({ table, matchCount }: GroupHeaderProps): ReactNode {
+  const { t } = useTranslation()
   const { text, tint } = useTheme().palette[table.color]
   return (
     <View
@@ -80,7 +80,7 @@ function GroupHeader({
         {table.name}
       </Text>
       <Text isTabular variant="caption" className="font-medium" style={{ color: text }}>
-        {matchCount}
+        {matchCount !== undefined && t('common.number', { value: matchCount })}
       </Text>
     </View>
   )

@@ -1,10 +1,10 @@
 import { memo, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, Pressable, View } from 'react-native'
-import { CategoryTag } from '@/components/ui/CategoryTag'
+import { CategoryTag, MAX_CATEGORY_FONT_SCALE } from '@/components/ui/CategoryTag'
 import { Checkbox } from '@/components/ui/Checkbox'
 import { getListCellClasses } from '@/components/ui/ListRow'
-import { Text } from '@/components/ui/Text'
+import { MAX_FONT_SCALE, Text } from '@/components/ui/Text'
 import type { Row, TextColumn } from '@/domain/row'
 import type { TableRecord } from '@/domain/table'
 import { reportSaveFailure } from '@/features/app/reportSaveFailure'
@@ -30,7 +30,10 @@ function HighlightedText({ row, column, query }: HighlightedTextProps): ReactNod
   return (
     <>
       {parts.prefix}
-      <Text className={cn('bg-highlight font-semibold', column === 'category' && 'text-sm')}>
+      <Text
+        maxFontSizeMultiplier={column === 'category' ? MAX_CATEGORY_FONT_SCALE : MAX_FONT_SCALE}
+        className={cn('bg-highlight font-semibold', column === 'category' && 'text-sm')}
+      >
         {parts.match}
       </Text>
       {parts.suffix}

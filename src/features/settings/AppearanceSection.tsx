@@ -7,11 +7,11 @@ import { Card } from '@/components/ui/Card'
 import { ListRow } from '@/components/ui/ListRow'
 import { OptionTile } from '@/components/ui/OptionTile'
 import { Section } from '@/components/ui/Section'
+import { useIsLargeText } from '@/design/layout'
 import { useServices } from '@/features/app/services'
 import { updateSettings } from '@/features/app/updateSettings'
 import { useCommand } from '@/features/app/useCommand'
 import { useSettings } from '@/features/app/useSettings'
-import { useIsLargeText } from './useIsLargeText'
 
 const OPTIONS = [
   { appearance: 'light', icon: Sun },

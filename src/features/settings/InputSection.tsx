@@ -8,12 +8,10 @@ import { ListRow } from '@/components/ui/ListRow'
 import { Section } from '@/components/ui/Section'
 import { HELP_PLATFORM } from './help/helpPlatform'
 import { useDefaultTable } from './useDefaultTable'
-import { useIsLargeText } from './useIsLargeText'
 
 export function InputSection(): ReactNode {
   const { t } = useTranslation()
   const choice = useDefaultTable()
-  const isLargeText = useIsLargeText()
   const tableName = choice && (choice.defaultTable?.name ?? t('settings.defaultTable.none'))
 
   return (
@@ -22,7 +20,7 @@ export function InputSection(): ReactNode {
         <ListRow
           icon={Inbox}
           title={t('settings.defaultTable.title')}
-          {...(isLargeText ? { subtitle: tableName } : { value: tableName })}
+          value={tableName}
           hasChevron
           onPress={() => router.navigate('/default-table')}
         />

@@ -21,7 +21,7 @@ export function ColorPicker({ value, onChange }: ColorPickerProps): ReactNode {
     <View
       role="radiogroup"
       aria-label={t('tables.form.color')}
-      className="flex-row flex-wrap justify-evenly"
+      className={cn('flex-row justify-center px-2', !isSingleRow && 'flex-wrap')}
     >
       {PALETTE_COLORS.map((color) => (
         <Pressable
@@ -32,7 +32,7 @@ export function ColorPicker({ value, onChange }: ColorPickerProps): ReactNode {
           onPress={() => onChange(color)}
           className={cn(
             'h-11 items-center justify-center active:opacity-60',
-            isSingleRow ? '-mx-px w-11' : 'w-[24%]',
+            isSingleRow ? '-mx-px w-11 grow' : 'w-[24%]',
           )}
         >
           <View

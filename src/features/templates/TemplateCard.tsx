@@ -44,7 +44,7 @@ export function TemplateCard({ template }: { template: Template }): ReactNode {
             </View>
           ))}
         </View>
-        <View className="gap-0.5 py-2.5 pl-3.5 pr-1.5">
+        <View className="grow justify-between gap-0.5 py-2.5 pl-3.5 pr-1.5">
           <View className="flex-row items-center gap-1.5">
             <TableGlyph icon={template.icon} color={fill} size={18} />
             <Text variant="label" className="flex-1 font-semibold">

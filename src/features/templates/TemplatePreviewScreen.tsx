@@ -21,7 +21,7 @@ function TemplatePreview({ template }: { template: Template }): ReactNode {
       <View className="flex-row items-center gap-3 pb-4">
         <TableIcon icon={template.icon} color={template.color} size={52} />
         <View className="flex-1">
-          <Text role="heading" variant="tableTitle">
+          <Text role="heading" variant="tableTitle" maxFontSizeMultiplier={1.3}>
             {template.name}
           </Text>
           <Text tone="muted" className="text-md">

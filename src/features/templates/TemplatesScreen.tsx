@@ -3,12 +3,13 @@ import { router } from 'expo-router'
 import LayoutTemplate from 'lucide-react-native/icons/layout-template'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useWindowDimensions, View } from 'react-native'
+import { View } from 'react-native'
 import { Icon } from '@/components/ui/Icon'
 import { getListPosition, ListRow } from '@/components/ui/ListRow'
 import { SectionLabel } from '@/components/ui/Section'
 import { TableIcon } from '@/components/ui/TableIcon'
 import { TabScreen } from '@/components/ui/TabScreen'
+import { useIsLargeText } from '@/design/layout'
 import { cn } from '@/lib/cn'
 import { BUILT_IN_TEMPLATES } from './builtInTemplates'
 import { openTemplate } from './openTemplate'
@@ -16,19 +17,15 @@ import { TemplateActions } from './TemplateActions'
 import { TemplateCard } from './TemplateCard'
 import { useSavedTemplates } from './useTemplates'
 
-/** At the default text size. Larger text needs a proportionally wider window. */
-const TWO_COLUMN_MIN_WIDTH = 280
-
 function BuiltInTemplateGrid(): ReactNode {
   const { t } = useTranslation()
-  const { width, fontScale } = useWindowDimensions()
-  const hasTwoColumns = width >= TWO_COLUMN_MIN_WIDTH * fontScale
+  const isLargeText = useIsLargeText()
   return (
     <View className="pt-5">
       <SectionLabel title={t('templates.builtInSection')} />
       <View className="-m-[5px] flex-row flex-wrap">
         {BUILT_IN_TEMPLATES.map((template) => (
-          <View key={template.id} className={cn('p-[5px]', hasTwoColumns ? 'w-1/2' : 'w-full')}>
+          <View key={template.id} className={cn('p-[5px]', isLargeText ? 'w-full' : 'w-1/2')}>
             <TemplateCard template={template} />
           </View>
         ))}
@@ -81,7 +78,11 @@ export function TemplatesScreen(): ReactNode {
               subtitle={t('common.rowCount', { count: template.rowCount })}
               leading={<TableIcon icon={template.icon} color={template.color} size={40} />}
               // The key keeps a recycled cell from applying an open sheet to another template.
-              action={<TemplateActions key={template.id} template={template} />}
+              action={
+                <View className="-mr-2.5">
+                  <TemplateActions key={template.id} template={template} />
+                </View>
+              }
               position={getListPosition(index, savedTemplates.length)}
               onPress={() => openTemplate(template.id)}
             />

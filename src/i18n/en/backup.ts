@@ -27,7 +27,6 @@ export const backup = {
     },
     submit: 'Restore',
     restoring: 'Restoring the backup',
-    copySuffix: ' (backup)',
     copyName: '{{name}} (backup)',
     nothingTitle: 'Nothing to restore',
     nothingMessage: 'You already have every table and template in this backup.',

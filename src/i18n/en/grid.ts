@@ -79,8 +79,8 @@ export const grid = {
   },
   removed: {
     title: 'Table removed',
-    message: 'This table was deleted, possibly on another device. History keeps it for 30 days.',
+    message: 'It was deleted here or on another device. History keeps it for 30 days.',
     openHistory: 'Open History',
-    openTables: 'Back to Tables',
+    openTables: 'Go to Tables',
   },
 } as const

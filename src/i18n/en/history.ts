@@ -23,7 +23,7 @@ export const history = {
     'History keeps your last {{entryCount}} actions. Deleted tables stay here for {{dayCount}} days.',
   empty: {
     title: 'Nothing to undo',
-    message: 'Resets, cleared checks and anything you delete show up here, ready to restore.',
-    action: 'Go to your tables',
+    message: 'Resets, cleared checks, and deleted rows and tables wait here to be restored.',
+    action: 'Go to Tables',
   },
 } as const

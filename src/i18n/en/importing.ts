@@ -5,6 +5,7 @@ export const importing = {
     'Choose a CSV, TSV, Markdown, text or JSON file. You’ll see its rows before anything is added.',
   chooseFile: 'Choose a file',
   chooseAnotherFile: 'Choose another file',
+  readingTitle: 'Getting your rows ready',
   reading: 'Reading “{{fileName}}”…',
   previewTitle: 'Preview',
   firstRowIsHeader: 'Use first row as column names',

@@ -16,6 +16,6 @@ export const pastRuns = {
   empty: {
     title: 'No past runs yet',
     unscheduled: 'Turn on auto reset to see how much you finish each day, week or month.',
-    scheduled: 'Your first run shows up here after the next reset: {{nextReset}}.',
+    scheduled: 'Your first run shows up here after the next reset:\n{{nextReset}}.',
   },
 } as const

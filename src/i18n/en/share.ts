@@ -27,6 +27,6 @@ export const share = {
   },
   noText: {
     message:
-      'Share a note or selected text, and each line becomes a row. For a file, use Import a file in Settings.',
+      'Share a note or selected text, and each line becomes a row. For a file, use “Import a file” in Settings.',
   },
 } as const

@@ -2,7 +2,7 @@ export const sync = {
   title: 'Sync',
   switchLabel: { iCloud: 'Sync with iCloud Drive', directory: 'Sync with a cloud folder' },
   off: {
-    iCloud: 'Your tables on all your devices',
+    iCloud: 'On your iPhone and iPad',
     directory: 'Pick the same folder on each device',
   },
   syncing: 'Syncing…',

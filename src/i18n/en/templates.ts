@@ -5,7 +5,7 @@ export const templates = {
   savedSection: 'Yours',
   builtInSection: 'Built in',
   noSaved: {
-    title: 'No saved templates yet',
+    title: 'No saved templates',
     message: 'Choose “Save as template” in any table’s menu.',
   },
   use: 'Use this template',

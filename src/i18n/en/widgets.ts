@@ -10,12 +10,12 @@ export const widgets = {
     checked: 'checked',
     unchecked: 'not checked',
   },
-  publishFailed: 'Your widgets could not be updated.',
+  publishFailed: 'Couldn’t update your widgets.',
   headerLabel: 'Open {{name}}, {{checkedCount}} of {{totalCount}} checked',
   configuration: {
     help: 'The widget shows its rows, and you can check them from the Home Screen.',
     emptyTitle: 'No tables yet',
     emptyHelp: 'Create a table in Retick, then add the widget again.',
-    saveFailed: 'The widget could not be set up. Try again.',
+    saveFailed: 'Couldn’t set up the widget. Try again.',
   },
 } as const
