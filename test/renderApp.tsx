@@ -22,9 +22,14 @@ export function createTestServices() {
   }
 }
 
+/** Advances the fake timers and renders the results. */
+export function advanceTimers(durationMs: number) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs))
+}
+
 /** Lets pending database operations finish and renders their results. */
 export function flushPendingWork() {
-  return act(() => new Promise<void>((resolve) => setTimeout(resolve)))
+  return advanceTimers(0)
 }
 
 /** Launches the whole app at `location`. */
@@ -61,4 +66,12 @@ export async function pressByRole(role: string, name: string | RegExp) {
 
 export function pressButton(name: string | RegExp) {
   return pressByRole('button', name)
+}
+
+export async function longPressByRole(role: string, name: string | RegExp) {
+  await fireEvent(await screen.findByRole(role, { name }), 'longPress')
+}
+
+export async function changeFieldText(label: string, text: string) {
+  await fireEvent.changeText(await screen.findByLabelText(label), text)
 }

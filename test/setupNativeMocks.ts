@@ -1,8 +1,5 @@
 // Mocks gesture-handler, reanimated, worklets and expo-linking.
 import 'expo-router/testing-library'
-import { configure } from '@testing-library/react-native'
-
-configure({ asyncUtilTimeout: 10_000 })
 
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),

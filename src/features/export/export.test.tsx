@@ -1,6 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native'
-import { renderTable } from '../../../test/gridHelpers'
-import { pressButton, pressByRole, type TestServices } from '../../../test/renderApp'
+import { screen } from '@testing-library/react-native'
+import { pressMenuItem, renderTable } from '../../../test/gridHelpers'
+import {
+  changeFieldText,
+  pressButton,
+  pressByRole,
+  type TestServices,
+} from '../../../test/renderApp'
 
 let services: TestServices
 
@@ -8,18 +13,25 @@ beforeEach(async () => {
   services = (await renderTable(['Towel*', 'Shoes'], { name: 'Gym bag' })).services
 })
 
-test('acceptance 7: renamed columns appear in the headers and in a CSV export', async () => {
-  await pressButton('Table menu')
-  await pressButton('Rename columns')
-  await fireEvent.changeText(screen.getByLabelText('Category column'), 'Room')
-  await fireEvent.changeText(screen.getByLabelText('Item column'), 'Task')
-  await pressButton('Save')
-  await pressButton('Export')
-  await pressButton('Share file')
+describe('after renaming the columns to Room and Task', () => {
+  beforeEach(async () => {
+    await pressMenuItem('Rename columns')
+    await changeFieldText('Category column', 'Room')
+    await changeFieldText('Item column', 'Task')
+    await pressButton('Save')
+  })
 
-  expect(screen.getByRole('button', { name: 'Sort by Room' })).toBeOnTheScreen()
-  expect(screen.getByRole('button', { name: 'Sort by Task' })).toBeOnTheScreen()
-  expect(services.files.sharedFiles[0]?.text).toMatch(/^\ufeffchecked,Room,Task\r\n/)
+  test('acceptance 7: the headers show the new labels', () => {
+    expect(screen.getByRole('button', { name: 'Sort by Room' })).toHaveTextContent('Room')
+    expect(screen.getByRole('button', { name: 'Sort by Task' })).toHaveTextContent('Task')
+  })
+
+  test('acceptance 7: a CSV export has the new labels in its header', async () => {
+    await pressButton('Export')
+    await pressButton('Share file')
+
+    expect(services.files.sharedFiles[0]?.text).toMatch(/^\ufeffchecked,Room,Task\r\n/)
+  })
 })
 
 test('acceptance 10: a Markdown export has each row and its check', async () => {

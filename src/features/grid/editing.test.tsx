@@ -34,12 +34,20 @@ test('acceptance 2: Return stores the row and opens an empty Item cell below it'
   expect(screen.getByLabelText('Item')).toHaveDisplayValue('')
 })
 
+test('a paste of several lines asks for confirmation', async () => {
+  await renderTable([])
+  await pressButton('Add row')
+
+  await changeCellText('Milk\n\nEggs\n- Bread')
+
+  expect(screen.getByRole('heading', { name: 'Add 3 rows?' })).toBeOnTheScreen()
+})
+
 test('acceptance 3: a confirmed paste adds one row for each line', async () => {
   await renderTable([])
   await pressButton('Add row')
 
   await changeCellText('Milk\n\nEggs\n- Bread')
-  expect(screen.getByRole('heading', { name: 'Add 3 rows?' })).toBeOnTheScreen()
   await pressButton('Add 3 rows')
 
   expect(getVisibleRows()).toEqual(['Milk', 'Eggs', 'Bread'])
@@ -91,7 +99,7 @@ test.each([
     'a remote edit',
     ({ services, ...cell }) => setCellText(services, { ...cell, column: 'item', text: 'Cream' }),
   ],
-])('%s leaves typed text alone', async (_title, changeTable) => {
+])('%s keeps the typed text', async (_title, changeTable) => {
   const table = await editMilk()
 
   await act(() => changeTable(table))
@@ -171,7 +179,7 @@ test('warns while the text of a cell exceeds its limit', async () => {
   expect(screen.getByText('510 of 500 characters. The rest won’t be saved.')).toBeOnTheScreen()
 })
 
-test('shortens a pasted line of 5 MB at once and says so', async () => {
+test('shortens a pasted line of 5 MB at once and reports it', async () => {
   await editMilk('x'.repeat(5_000_000))
 
   expect(getCellInput().props.value).toHaveLength(500)

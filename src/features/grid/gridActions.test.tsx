@@ -2,7 +2,15 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { deleteTable } from '@/features/tables/tableCommands'
 import { playLightHaptic, playSuccessHaptic } from '@/platform/haptics'
 import { getVisibleRows, pressMenuItem, renderTable } from '../../../test/gridHelpers'
-import { flushPendingWork, pressButton, pressByRole, relaunchApp } from '../../../test/renderApp'
+import {
+  advanceTimers,
+  changeFieldText,
+  flushPendingWork,
+  longPressByRole,
+  pressButton,
+  pressByRole,
+  relaunchApp,
+} from '../../../test/renderApp'
 
 jest.mock('@/platform/haptics')
 beforeEach(() => jest.clearAllMocks())
@@ -17,16 +25,25 @@ async function runRowAction(name, actionName) {
 }
 
 async function pressCategoryAction(name) {
-  await fireEvent(screen.getByRole('radio', { name: 'Dairy, 2' }), 'longPress')
+  await longPressByRole('radio', 'Dairy, 2')
   await pressButton(name)
 }
 
-test('acceptance 4: a filter and a descending sort apply together', async () => {
+test('a filter and an ascending sort apply together', async () => {
   await renderTable(GROCERIES)
 
   await pressByRole('radio', 'Dairy, 2')
   await pressButton('Sort by Item')
+
   expect(getVisibleRows()).toEqual(['Eggs, Dairy', 'Milk, Dairy'])
+})
+
+test('acceptance 4: a filter and a descending sort apply together', async () => {
+  // The manual order differs from the expected one.
+  await renderTable(['Dairy/Eggs', 'Bakery/Bread', 'Dairy/Milk'])
+
+  await pressByRole('radio', 'Dairy, 2')
+  await pressButton('Sort by Item')
   await pressButton('Sort by Item, ascending')
 
   expect(getVisibleRows()).toEqual(['Milk, Dairy', 'Eggs, Dairy'])
@@ -51,12 +68,19 @@ test('a check plays the light haptic', async () => {
   expect(playLightHaptic).toHaveBeenCalledTimes(1)
 })
 
-test('the last check plays the success haptic and shows "All done"', async () => {
+test('the last check plays the success haptic', async () => {
   await renderTable(['Milk', 'Eggs*'])
 
   await pressByRole('checkbox', 'Milk')
 
   expect(playSuccessHaptic).toHaveBeenCalledTimes(1)
+})
+
+test('the last check shows "All done"', async () => {
+  await renderTable(['Milk', 'Eggs*'])
+
+  await pressByRole('checkbox', 'Milk')
+
   expect(screen.getByText('All done')).toBeOnTheScreen()
 })
 
@@ -112,23 +136,26 @@ test.each(['', 'x'.repeat(21)])('rejects the column label "%s"', async (label) =
   await renderTable(['Milk'])
   await pressMenuItem('Rename columns')
 
-  await fireEvent.changeText(screen.getByLabelText('Item column'), label)
+  await changeFieldText('Item column', label)
   await pressButton('Save')
 
   expect(screen.getByText('Use 1 to 20 characters')).toBeOnTheScreen()
 })
 
-test('a checked row stays for a moment before it is hidden', async () => {
-  await renderTable(['Milk', 'Eggs'], { hideChecked: true })
-  jest.useFakeTimers()
+test.each([
+  [300, ['Milk*', 'Eggs']],
+  [1000, ['Eggs']],
+])(
+  'with checked rows hidden, %i ms after a check the rows are %j',
+  async (elapsedMs, expectedRows) => {
+    await renderTable(['Milk', 'Eggs'], { hideChecked: true })
 
-  await fireEvent.press(screen.getByRole('checkbox', { name: 'Milk' }))
-  const rowsAfterCheck = getVisibleRows()
-  await act(() => jest.advanceTimersByTimeAsync(1000))
-  jest.useRealTimers()
+    await pressByRole('checkbox', 'Milk')
+    await advanceTimers(elapsedMs)
 
-  expect([rowsAfterCheck, getVisibleRows()]).toEqual([['Milk*', 'Eggs'], ['Eggs']])
-})
+    expect(getVisibleRows()).toEqual(expectedRows)
+  },
+)
 
 test('the footer counts the rows that the menu hides', async () => {
   await renderTable(['Milk*', 'Bread*', 'Eggs'])
@@ -163,13 +190,13 @@ test('renaming a chip renames its category in every row', async () => {
   await renderTable(GROCERIES)
 
   await pressCategoryAction('Rename')
-  await fireEvent.changeText(screen.getByLabelText('Name'), 'Chilled')
+  await changeFieldText('Name', 'Chilled')
   await pressButton('Save')
 
   expect(getVisibleRows()).toEqual(['Milk, Chilled', 'Bread, Bakery', 'Eggs, Chilled'])
 })
 
-test('says so when the open table is deleted elsewhere', async () => {
+test('shows "Table removed" when the open table is deleted elsewhere', async () => {
   const { services, tableId } = await renderTable(['Milk'])
 
   await act(() => deleteTable(services, tableId))

@@ -1,64 +1,51 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import * as CheckboxModule from '@/components/ui/Checkbox'
+import { blockDatabase } from '../../../test/blockDatabase'
+import { createNumberedItems } from '../../../test/createNumberedItems'
 import {
   changeCellText,
   getVisibleRows,
   renderTable,
   scrollGridTo,
 } from '../../../test/gridHelpers'
-import { flushPendingWork, pressButton, pressByRole } from '../../../test/renderApp'
+import { pressButton, pressByRole } from '../../../test/renderApp'
 import { readRows } from '../../../test/tableHelpers'
 import { discardUnsavedText } from './editor/unsavedTextStore'
-
-function createItems(rowCount) {
-  return Array.from({ length: rowCount }, (_, index) => `Row ${index + 1}`)
-}
-
-/** Blocks the database's queue until the returned function is called. */
-function blockDatabase({ database }) {
-  let releaseQueue
-  const release = new Promise((resolve) => (releaseQueue = resolve))
-  void database.runTransaction(() => release)
-  return async () => {
-    releaseQueue()
-    await flushPendingWork()
-  }
-}
 
 afterEach(() => act(() => discardUnsavedText(() => true)))
 
 describe('a table of 2,000 rows', () => {
   test('mounts at most 60 rows', async () => {
-    await renderTable(createItems(2000))
+    await renderTable(createNumberedItems(2000))
 
     expect(getVisibleRows().length).toBeLessThanOrEqual(60)
   })
 
   test('typing in row 40 and scrolling away changes only row 40', async () => {
-    const { services, tableId } = await renderTable(createItems(2000))
+    const { services, tableId } = await renderTable(createNumberedItems(2000))
     await scrollGridTo(35 * 48)
-    await pressButton('Item: Row 40')
+    await pressButton('Item: Item 40')
 
     await changeCellText('Changed')
     await scrollGridTo(200 * 48)
-    await screen.findByLabelText('Row 201')
+    await screen.findByLabelText('Item 201')
     await pressButton('Done')
 
-    expect(await readRows(services, tableId)).toEqual(createItems(2000).with(39, 'Changed'))
+    expect(await readRows(services, tableId)).toEqual(createNumberedItems(2000).with(39, 'Changed'))
   })
 
   test('a check renders no other row', async () => {
     const checkboxSpy = jest.spyOn(CheckboxModule, 'Checkbox')
-    await renderTable(createItems(2000))
+    await renderTable(createNumberedItems(2000))
     checkboxSpy.mockClear()
 
-    await pressByRole('checkbox', 'Row 2')
+    await pressByRole('checkbox', 'Item 2')
 
     expect(checkboxSpy.mock.calls.map(([props]) => props.isChecked)).toEqual([true])
   })
 
   test('refuses another row', async () => {
-    await renderTable(createItems(2000))
+    await renderTable(createNumberedItems(2000))
 
     await pressButton('Add row')
 
@@ -66,27 +53,27 @@ describe('a table of 2,000 rows', () => {
   })
 })
 
-test('a paste of 100,000 lines adds the rows that fit and says so', async () => {
+test('a paste of 100,000 lines adds the rows that fit and reports the limit', async () => {
   const { services, tableId } = await renderTable(['Milk'])
   await pressButton('Add row')
 
-  await changeCellText(createItems(100_000).join('\n'))
+  await changeCellText(createNumberedItems(100_000).join('\n'))
   await pressButton('Add 1,999 rows')
 
   expect(screen.getByText('Row limit reached')).toBeOnTheScreen()
   expect(await readRows(services, tableId)).toHaveLength(2000)
 })
 
-test('fifty taps that outpace their writes give the expected checks', async () => {
-  const { services, tableId } = await renderTable(createItems(3))
+test('fifty taps made while their writes are pending give the expected checks', async () => {
+  const { services, tableId } = await renderTable(createNumberedItems(3))
   const unblockDatabase = blockDatabase(services)
 
   for (let tapIndex = 0; tapIndex < 50; tapIndex++) {
-    await fireEvent.press(screen.getByLabelText(`Row ${(tapIndex % 3) + 1}`))
+    await fireEvent.press(screen.getByLabelText(`Item ${(tapIndex % 3) + 1}`))
   }
   await unblockDatabase()
 
-  expect(await readRows(services, tableId)).toEqual(['Row 1*', 'Row 2*', 'Row 3'])
+  expect(await readRows(services, tableId)).toEqual(['Item 1*', 'Item 2*', 'Item 3'])
 })
 
 test('a double tap on the paste confirmation adds the rows once', async () => {

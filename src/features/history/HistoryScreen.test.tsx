@@ -16,7 +16,7 @@ async function renderDeletedRow() {
 test('the empty state leads to the tables', async () => {
   await renderApp(createTestServices(), '/history')
 
-  await pressButton('Go to your tables')
+  await pressButton('Go to Tables')
 
   expect(await screen.findByText('No tables yet')).toBeOnTheScreen()
 })
@@ -45,7 +45,7 @@ test('lists the entries newest first under their days', async () => {
   ])
 })
 
-test('Restore brings the row back and offers to open its table', async () => {
+test('Open, after Restore, shows the table with the restored row', async () => {
   await renderDeletedRow()
 
   await pressButton('Restore: Deleted “Oat milk”, Groceries')
@@ -54,7 +54,7 @@ test('Restore brings the row back and offers to open its table', async () => {
   expect(getVisibleRows()).toEqual(['Oat milk', 'Eggs'])
 })
 
-test('a restored entry shows Restored in place of its button', async () => {
+test('a restored entry shows Restored instead of its button', async () => {
   await renderDeletedRow()
 
   await pressButton(/^Restore:/)
@@ -63,7 +63,7 @@ test('a restored entry shows Restored in place of its button', async () => {
   expect(screen.queryByRole('button', { name: /^Restore:/ })).toBeNull()
 })
 
-test('a failed restore is reported and can be tried again', async () => {
+test('a failed restore is reported and can be retried', async () => {
   const { connection } = await renderDeletedRow()
   connection.isDiskFull = true
 
@@ -73,15 +73,26 @@ test('a failed restore is reported and can be tried again', async () => {
   expect(screen.getByRole('button', { name: /^Restore:/ })).toBeEnabled()
 })
 
-test('a deleted table without an entry is restored and stays listed', async () => {
-  const services = createTestServices()
-  const tableId = await seedTable(services, 'Beach day', ['Towel'])
-  await deleteTable(services, tableId)
-  await services.connection.execAsync('DELETE FROM historyEntries')
-  await renderApp(services, '/history')
+describe('a deleted table without an entry', () => {
+  async function restoreDeletedTable() {
+    const services = createTestServices()
+    const tableId = await seedTable(services, 'Beach day', ['Towel'])
+    await deleteTable(services, tableId)
+    await services.connection.execAsync('DELETE FROM historyEntries')
+    await renderApp(services, '/history')
+    await pressButton('Restore: Deleted table, 1 row, Beach day')
+    return { services, tableId }
+  }
 
-  await pressButton('Restore: Deleted table, 1 row, Beach day')
+  test('is restored with its rows', async () => {
+    const { services, tableId } = await restoreDeletedTable()
 
-  expect(await readRows(services, tableId)).toEqual(['Towel'])
-  expect(screen.getByText('Restored')).toBeOnTheScreen()
+    expect(await readRows(services, tableId)).toEqual(['Towel'])
+  })
+
+  test('stays listed after it is restored', async () => {
+    await restoreDeletedTable()
+
+    expect(screen.getByText('Restored')).toBeOnTheScreen()
+  })
 })

@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import { listLiveTables } from '@/db/tableRepository'
 import { createBackupFile } from '@/features/backup/createBackupFile'
 import backupVersion1 from '../../../test/fixtures/backupVersion1.json'
 import {
+  changeFieldText,
   createTestServices,
   pressButton,
   pressByRole,
@@ -65,7 +66,7 @@ describe('import', () => {
 
   test('requires a name', async () => {
     await chooseFile('Shop.txt', 'Milk')
-    await fireEvent.changeText(screen.getByLabelText('Name'), ' ')
+    await changeFieldText('Name', ' ')
     await pressButton('Import 1 row')
 
     expect(screen.getByText('Name required')).toBeOnTheScreen()
@@ -77,10 +78,10 @@ describe('import', () => {
     ['text that is not UTF-8', Uint8Array.of(0x43, 0xe8, 0x6d), /isn’t UTF-8/],
     ['a file over 20 MB', new Uint8Array(20_000_001), /larger than 20 MB/],
     ['a file with no rows', '\n', /no rows/],
-  ])('reports %s', async (_, content, message) => {
+  ])('reports %s', async (_title, content, expectedMessage) => {
     await chooseFile('Shop.txt', content)
 
-    expect(screen.getByText(message)).toBeOnTheScreen()
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen()
   })
 
   test('reports a full disk and stores nothing', async () => {

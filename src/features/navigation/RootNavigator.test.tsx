@@ -1,11 +1,13 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native'
+import { act, render, screen } from '@testing-library/react-native'
 import { router } from 'expo-router'
 import { Dimensions } from 'react-native'
 import { NewerDatabaseError } from '@/db/migrate'
 import * as tableSummaryRepository from '@/db/tableSummaryRepository'
 import {
+  changeFieldText,
   createTestServices,
   flushPendingWork,
+  longPressByRole,
   pressButton,
   pressByRole,
   renderApp,
@@ -48,7 +50,7 @@ describe('on a phone', () => {
 
   test('a link closes the sheet of the previous screen', async () => {
     await launchApp(390)
-    await fireEvent(await screen.findByRole('button', { name: /^Gym bag/ }), 'longPress')
+    await longPressByRole('button', /^Gym bag/)
 
     await act(() => router.navigate('/new-table'))
 
@@ -82,7 +84,7 @@ describe('on a tablet', () => {
     expect(await screen.findByRole('checkbox', { name: /Milk/ })).toBeOnTheScreen()
   })
 
-  test('opening another table leaves no screen to go back to but the first', async () => {
+  test('opening another table replaces the stack above the first screen', async () => {
     await pressButton('Search all tables')
     await pressButton(/^Groceries/)
 
@@ -99,7 +101,7 @@ describe('on a tablet', () => {
 
   test('resizing to one pane keeps typed text', async () => {
     await pressButton('New table')
-    await fireEvent.changeText(screen.getByLabelText('Table name'), 'Lisbon')
+    await changeFieldText('Table name', 'Lisbon')
 
     await setWindowWidth(600)
     await flushPendingWork()
@@ -108,9 +110,9 @@ describe('on a tablet', () => {
   })
 
   test('resizing to one pane keeps the name in the rename sheet', async () => {
-    await fireEvent(screen.getByRole('button', { name: /^Groceries/ }), 'longPress')
+    await longPressByRole('button', /^Groceries/)
     await pressButton('Rename')
-    await fireEvent.changeText(screen.getByLabelText('Name'), 'Market')
+    await changeFieldText('Name', 'Market')
 
     await setWindowWidth(600)
     await flushPendingWork()
@@ -119,7 +121,7 @@ describe('on a tablet', () => {
   })
 
   test('deleting the open table from the sidebar closes it', async () => {
-    await fireEvent(screen.getByRole('button', { name: /^Gym bag,/ }), 'longPress')
+    await longPressByRole('button', /^Gym bag,/)
 
     await pressButton('Delete table')
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native'
+import { screen, within } from '@testing-library/react-native'
 import type { Schedule } from '@/domain/resetSchedule'
 import { setSchedule } from '@/features/reset/resetCommands'
 import { pressMenuItem, renderTable } from '../../../test/gridHelpers'
@@ -28,7 +28,9 @@ test('lists each week with its result, newest first', async () => {
   await renderPastRuns()
 
   const texts = await screen.findAllByText(/^Mar \d+ – \d+$|^\d\/\d$|^Missed$/)
-  expect(texts.map((text) => text.props.children).join(', ')).toBe(
+  const axisLabels = within(screen.getByLabelText(/^Chart/)).queryAllByText(/./)
+  const listTexts = texts.filter((text) => !axisLabels.includes(text))
+  expect(listTexts.map((text) => text.props.children).join(', ')).toBe(
     'Mar 22 – 29, 2/2, Mar 15 – 22, 2/2, Mar 8 – 15, Missed, Mar 1 – 8, 1/2',
   )
 })
@@ -66,7 +68,7 @@ test('mounts at most 60 of five years of runs', async () => {
   expect((await screen.findAllByText('Missed')).length).toBeLessThanOrEqual(60)
 })
 
-test('the empty state leads to Auto reset, and then names the first reset', async () => {
+test('a schedule that is set up from the empty state shows its first reset', async () => {
   await renderTable(['Milk'])
   await pressMenuItem('Past runs')
 

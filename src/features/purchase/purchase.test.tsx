@@ -33,6 +33,21 @@ async function purchaseFromBanner() {
   await pressButton(PURCHASE_LABEL)
 }
 
+test('the free version shows the banner on Tables', async () => {
+  await renderApp(services)
+
+  expect(await findBanner()).toBeOnTheScreen()
+})
+
+test('the grid shows no banner', async () => {
+  await renderApp(services)
+
+  await pressButton(/^Gym bag/)
+  await screen.findByRole('button', { name: 'Table menu' })
+
+  expect(screen.queryByRole('link', { name: BANNER_LABEL })).toBeNull()
+})
+
 test('acceptance 11: the banner disappears after the purchase', async () => {
   await purchaseFromBanner()
 
@@ -82,7 +97,7 @@ test('a purchase made on another device hides the banner on foreground', async (
 })
 
 test.each([
-  ['cancelled', 'Purchase cancelled.'],
+  ['cancelled', 'Purchase canceled.'],
   ['failed', 'The purchase didn’t go through. Check your connection and payment method.'],
   ['pending', 'Waiting for approval'],
 ] as const)('a %s purchase shows "%s"', async (outcome, expectedText) => {
@@ -91,6 +106,15 @@ test.each([
   await purchaseFromBanner()
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen()
+})
+
+test('the banner stays while a purchase is pending', async () => {
+  services.billing.setPurchaseOutcome('pending')
+  await purchaseFromBanner()
+
+  await pressByRole('tab', 'Tables')
+
+  expect(await findBanner()).toBeOnTheScreen()
 })
 
 test.each([

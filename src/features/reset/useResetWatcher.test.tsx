@@ -30,7 +30,7 @@ describe('a daily reset at 06:00 of three checked rows', () => {
     return result
   }
 
-  async function foregroundAfterSlot(services: TestServices) {
+  async function resumeAppAfterSlot(services: TestServices) {
     await setAppState('background')
     await moveClockTo(services, '2027-03-02T06:01')
     await setAppState('active')
@@ -42,20 +42,27 @@ describe('a daily reset at 06:00 of three checked rows', () => {
     expect(getVisibleRows()).toEqual(['Milk*', 'Eggs*', 'Bread*'])
   })
 
-  test('acceptance 5: on foreground at 06:01 the rows are unchecked and History shows one reset', async () => {
+  test('acceptance 5: on foreground at 06:01 the rows are unchecked', async () => {
     const { services } = await renderCheckedTable()
 
-    await foregroundAfterSlot(services)
+    await resumeAppAfterSlot(services)
 
     expect(getVisibleRows()).toEqual(['Milk', 'Eggs', 'Bread'])
+  })
+
+  test('acceptance 5: on foreground at 06:01 History shows one reset', async () => {
+    const { services } = await renderCheckedTable()
+    await resumeAppAfterSlot(services)
+
     await pressButton('Back')
     await pressByRole('tab', 'History')
+
     expect(await screen.findAllByText(/^Reset \d/)).toHaveLength(1)
   })
 
   test('acceptance 6: Undo checks the three rows again', async () => {
     const { services } = await renderCheckedTable()
-    await foregroundAfterSlot(services)
+    await resumeAppAfterSlot(services)
 
     await pressButton('Undo')
 
@@ -82,7 +89,7 @@ describe('a daily reset at 06:00 of three checked rows', () => {
 
   test('is not announced a second time', async () => {
     const { services } = await renderCheckedTable()
-    await foregroundAfterSlot(services)
+    await resumeAppAfterSlot(services)
 
     await relaunchApp(services)
     await setAppState('active')
@@ -107,20 +114,28 @@ describe('a daily reset at 06:00 of three checked rows', () => {
     expect(await readRows(services, gymId)).toEqual(['Towel*'])
   })
 
-  test('reports a full disk and still shows the rows unchecked', async () => {
+  test('reports a full disk', async () => {
     const { services } = await renderCheckedTable()
     services.connection.isDiskFull = true
 
-    await foregroundAfterSlot(services)
+    await resumeAppAfterSlot(services)
 
     expect(screen.getByText(/Couldn’t save/)).toBeOnTheScreen()
+  })
+
+  test('unchecks the rows on a full disk', async () => {
+    const { services } = await renderCheckedTable()
+    services.connection.isDiskFull = true
+
+    await resumeAppAfterSlot(services)
+
     expect(getVisibleRows()).toEqual(['Milk', 'Eggs', 'Bread'])
   })
 
   test('reports a full disk only once while it stays full', async () => {
     const { services } = await renderCheckedTable()
     services.connection.isDiskFull = true
-    await foregroundAfterSlot(services)
+    await resumeAppAfterSlot(services)
     await act(hideSnackbar)
 
     await moveClockTo(services, '2027-03-02T06:02')

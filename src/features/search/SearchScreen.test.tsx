@@ -18,7 +18,7 @@ beforeEach(() => {
   services = createTestServices()
 })
 
-async function searchFor(query: string) {
+async function searchTables(query: string) {
   await renderApp(services, '/search')
   await fireEvent.changeText(await screen.findByRole('searchbox'), query)
   await flushPendingWork()
@@ -46,37 +46,34 @@ test('acceptance 8: matches in two tables are listed under their tables', async 
 test.each([
   ['item', 'fraiche', 'fraîche'],
   ['category', 'DAI', 'Dai'],
-])(
-  'a match in the %s is set apart from the rest of the text',
-  async (_column, query, expectedText) => {
-    await seedTable(services, 'Groceries', ['Dairy/Crème fraîche'])
+])('a match in the %s is a separate text element', async (_column, query, expectedText) => {
+  await seedTable(services, 'Groceries', ['Dairy/Crème fraîche'])
 
-    await searchFor(query)
+  await searchTables(query)
 
-    expect(screen.getByText(expectedText)).toBeOnTheScreen()
-  },
-)
+  expect(screen.getByText(expectedText)).toBeOnTheScreen()
+})
 
 test('a query without a match shows "No matches"', async () => {
   await seedTable(services, 'Groceries', ['Milk'])
 
-  await searchFor('charger')
+  await searchTables('charger')
 
   expect(screen.getByRole('heading', { name: 'No matches' })).toBeOnTheScreen()
 })
 
 test('clearing the query returns to the prompt', async () => {
   await seedTable(services, 'Groceries', ['Milk'])
-  await searchFor('milk')
+  await searchTables('milk')
 
   await pressButton('Clear search')
 
   expect(getResultLabels()).toEqual(['Find any row'])
 })
 
-test('a row that is added meanwhile joins the results', async () => {
+test('a row that is added meanwhile appears in the results', async () => {
   const tableId = await seedTable(services, 'Groceries', ['Milk'])
-  await searchFor('milk')
+  await searchTables('milk')
 
   await act(() => addRows(services, { tableId, rows: [parseRowNotation('Oat milk')] }))
 
@@ -87,7 +84,7 @@ test('the summary counts the matches beyond the first page', async () => {
   await seedTable(services, 'Stockroom', createNumberedItems(2000))
   await seedTable(services, 'Daycare bag', ['Comfort item'])
 
-  await searchFor('item')
+  await searchTables('item')
 
   expect(await screen.findByText('2,001 matches in 2 tables')).toBeOnTheScreen()
 })
@@ -95,7 +92,7 @@ test('the summary counts the matches beyond the first page', async () => {
 describe('the checkbox of a result', () => {
   test('checks the row', async () => {
     const tableId = await seedTable(services, 'Groceries', ['Milk', 'Eggs'])
-    await searchFor('milk')
+    await searchTables('milk')
 
     await pressByRole('checkbox', 'Milk')
 
@@ -104,7 +101,7 @@ describe('the checkbox of a result', () => {
 
   test('reports a failed write', async () => {
     await seedTable(services, 'Groceries', ['Milk'])
-    await searchFor('milk')
+    await searchTables('milk')
     services.connection.isDiskFull = true
 
     await pressByRole('checkbox', 'Milk')
@@ -116,7 +113,7 @@ describe('the checkbox of a result', () => {
 describe('a result opens its table and marks its row', () => {
   test('at row 1,900', async () => {
     await seedTable(services, 'Stockroom', createNumberedItems(2000))
-    await searchFor('1900')
+    await searchTables('1900')
 
     await pressButton('Item 1900, in Stockroom')
 
@@ -129,7 +126,7 @@ describe('a result opens its table and marks its row', () => {
   ])('when %s hides the row', async (_cause, changes) => {
     const tableId = await seedTable(services, 'Groceries', ['Bakery/Bread', 'Dairy/Milk*'])
     await updateTable(services, tableId, changes)
-    await searchFor('milk')
+    await searchTables('milk')
 
     await pressButton('Milk, Dairy, in Groceries')
 

@@ -2,10 +2,11 @@ import { act, fireEvent, screen } from '@testing-library/react-native'
 import { router } from 'expo-router'
 import { updateSettings } from '@/features/app/updateSettings'
 import { deleteTable } from '@/features/tables/tableCommands'
+import { blockDatabase } from '../../../test/blockDatabase'
 import { createNumberedItems } from '../../../test/createNumberedItems'
 import {
+  changeFieldText,
   createTestServices,
-  flushPendingWork,
   pressButton,
   pressByRole,
   renderApp,
@@ -26,7 +27,7 @@ async function launchWithShare(text: string, rows: string[] = []) {
 
 async function editText(text: string) {
   await pressButton('Edit text')
-  await fireEvent.changeText(screen.getByLabelText('Shared text'), text)
+  await changeFieldText('Shared text', text)
 }
 
 test('a share that launches the app selects the default table', async () => {
@@ -55,15 +56,11 @@ test('confirms what was added', async () => {
 test('a double tap adds the rows once', async () => {
   const { services, groceriesId } = await launchWithShare('Milk')
   const button = screen.getByRole('button', { name: 'Add 1 row to Groceries' })
-  let finishTransaction = () => {}
-  void services.database.runTransaction(
-    () => new Promise<void>((resolve) => (finishTransaction = resolve)),
-  )
+  const unblockDatabase = blockDatabase(services)
 
   await fireEvent.press(button)
   await fireEvent.press(button)
-  finishTransaction()
-  await flushPendingWork()
+  await unblockDatabase()
 
   expect(await readRows(services, groceriesId)).toEqual(['Milk'])
 })
@@ -110,7 +107,7 @@ test('a fresh install creates its first table from a share', async () => {
 
   await act(() => services.shareReceiver.shareText('Passport'))
   await pressButton('Add to a new table')
-  await fireEvent.changeText(screen.getByLabelText('Name'), 'Trip')
+  await changeFieldText('Name', 'Trip')
   await pressButton('Create and add')
 
   expect(await screen.findByText('Added 1 row to Trip')).toBeOnTheScreen()

@@ -1,19 +1,12 @@
 import { screen } from '@testing-library/react-native'
+import { blockDatabase } from '../../../test/blockDatabase'
 import { changeCellText, getCellInput, pressReturn, renderTable } from '../../../test/gridHelpers'
-import { pressButton, type TestServices } from '../../../test/renderApp'
+import { pressButton } from '../../../test/renderApp'
 import { readRows } from '../../../test/tableHelpers'
 
 async function typeNewItem(text: string) {
   await pressButton('Add row')
   await changeCellText(text)
-}
-
-/** Holds up every query until the returned function is called. */
-function blockDatabase({ database }: TestServices) {
-  let unblockDatabase = () => {}
-  const unblocked = new Promise<void>((resolve) => (unblockDatabase = resolve))
-  void database.runTransaction(() => unblocked)
-  return unblockDatabase
 }
 
 test('picking an item also fills an empty category', async () => {
@@ -74,7 +67,7 @@ describe('while a query is waiting for the database', () => {
     expect(getCellInput()).toHaveDisplayValue('Gr')
   })
 
-  test('the suggestions of the previous cell are withdrawn', async () => {
+  test('the suggestions of the previous cell are removed', async () => {
     const { services } = await renderTable(['Dairy/Milk', 'Eggs'])
     await pressButton('Category: Empty')
     await screen.findByRole('button', { name: 'Use “Dairy”' })
@@ -93,7 +86,7 @@ describe('while a query is waiting for the database', () => {
     await pressButton('Add row')
     for (const prefix of prefixes) await changeCellText(prefix)
 
-    unblockDatabase()
+    await unblockDatabase()
     await screen.findByRole('button', { name: 'Use “Grapes”' })
 
     const parameters = queryAll.mock.calls.flatMap(([, values]) => values)

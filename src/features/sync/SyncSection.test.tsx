@@ -116,11 +116,10 @@ describe('with sync on', () => {
 
   test('the copy of a corrupt file can be exported', async () => {
     services.driveProvider.drive.setText(FILE_NAME, '{"format":"ret')
-    const shareFile = jest.spyOn(services.files, 'shareFile')
     await renderApp(services, '/settings')
 
     await pressButton(/^Export damaged sync file/)
 
-    expect(shareFile).toHaveBeenCalledWith(expect.objectContaining({ text: '{"format":"ret' }))
+    expect(services.files.sharedFiles).toMatchObject([{ text: '{"format":"ret' }])
   })
 })

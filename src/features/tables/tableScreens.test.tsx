@@ -1,8 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 import { listLiveTables } from '@/db/tableRepository'
+import { blockDatabase } from '../../../test/blockDatabase'
 import {
+  changeFieldText,
   createTestServices,
-  flushPendingWork,
+  longPressByRole,
   pressButton,
   pressByRole,
   relaunchApp,
@@ -17,10 +19,6 @@ beforeEach(() => {
   services = createTestServices()
 })
 
-async function typeName(name: string, label = 'Table name') {
-  await fireEvent.changeText(await screen.findByLabelText(label), name)
-}
-
 describe('New table', () => {
   beforeEach(async () => {
     await renderApp(services)
@@ -28,7 +26,7 @@ describe('New table', () => {
   })
 
   test('acceptance 1: a created table appears on Tables with a count of 0/0', async () => {
-    await typeName('Gym bag')
+    await changeFieldText('Table name', 'Gym bag')
     await pressByRole('radio', 'Dumbbell')
     await pressButton('Create table')
     await pressButton('Back')
@@ -46,17 +44,13 @@ describe('New table', () => {
   })
 
   test('a double tap creates one table', async () => {
-    await typeName('Gym bag')
+    await changeFieldText('Table name', 'Gym bag')
     const button = screen.getByRole('button', { name: 'Create table' })
-    let releaseDatabase = () => {}
-    void services.database.runTransaction(
-      () => new Promise<void>((resolve) => (releaseDatabase = resolve)),
-    )
+    const unblockDatabase = blockDatabase(services)
 
     await fireEvent.press(button)
     await fireEvent.press(button)
-    releaseDatabase()
-    await flushPendingWork()
+    await unblockDatabase()
 
     expect(await listLiveTables(services.database)).toHaveLength(1)
   })
@@ -71,7 +65,7 @@ describe('New table', () => {
   })
 
   test('changing the template keeps what the user entered', async () => {
-    await typeName('Lisbon')
+    await changeFieldText('Table name', 'Lisbon')
     await pressByRole('radio', 'Teal')
     await pressByRole('radio', /^Grocery/)
     await pressByRole('radio', /^Travel packing/)
@@ -90,7 +84,7 @@ describe('New table', () => {
   })
 
   test('a failed save is reported and keeps the name', async () => {
-    await typeName('Gym bag')
+    await changeFieldText('Table name', 'Gym bag')
     services.connection.isDiskFull = true
 
     await pressButton('Create table')
@@ -103,7 +97,7 @@ describe('New table', () => {
     ['Keep editing', 'New table'],
     ['Discard', 'No tables yet'],
   ])('canceling with a typed name, then "%s", shows "%s"', async (answer, expectedHeading) => {
-    await typeName('Gym bag')
+    await changeFieldText('Table name', 'Gym bag')
 
     await pressButton('Cancel')
     await pressButton(answer)
@@ -119,7 +113,7 @@ describe('Tables', () => {
   })
 
   async function selectAction(name: string) {
-    await fireEvent(await screen.findByRole('button', { name: /^Gym bag/ }), 'longPress')
+    await longPressByRole('button', /^Gym bag/)
     await pressButton(name)
   }
 
@@ -132,7 +126,7 @@ describe('Tables', () => {
 
     await relaunchApp(services)
 
-    expect(await screen.findByText(/^Daily 0?5:00/)).toBeOnTheScreen()
+    expect(await screen.findByText(/^Daily 05:00/)).toBeOnTheScreen()
   })
 
   test('a screen reader action opens the long-press sheet', async () => {
@@ -145,7 +139,7 @@ describe('Tables', () => {
 
   test('renames a table', async () => {
     await selectAction('Rename')
-    await typeName('Pool bag', 'Name')
+    await changeFieldText('Name', 'Pool bag')
     await pressButton('Save')
 
     expect(screen.getByRole('button', { name: 'Pool bag, 1 of 3 checked' })).toBeOnTheScreen()

@@ -1,8 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import { listLiveTables } from '@/db/tableRepository'
 import { listSavedTemplates } from '@/db/templateRepository'
 import {
+  changeFieldText,
   createTestServices,
+  longPressByRole,
   pressButton,
   pressByRole,
   renderApp,
@@ -57,7 +59,7 @@ test('a previewed template starts a table with its name and column labels', asyn
   ])
 })
 
-test('a link to a missing template says so', async () => {
+test('a link to a missing template shows "Template not found"', async () => {
   await renderApp(services, '/template/missing')
 
   expect(await screen.findByRole('heading', { name: 'Template not found' })).toBeOnTheScreen()
@@ -67,7 +69,7 @@ test('the long-press sheet of a table saves it as a template', async () => {
   await seedTable(services, 'Camping', ['Tent'])
   await renderApp(services)
 
-  await fireEvent(await screen.findByRole('button', { name: /^Camping/ }), 'longPress')
+  await longPressByRole('button', /^Camping/)
   await pressButton('Save as template')
 
   expect(await readTemplateNames()).toEqual(['Camping'])
@@ -100,7 +102,7 @@ describe('a saved template', () => {
   test('shows its new name after renaming', async () => {
     await chooseAction('Rename')
 
-    await fireEvent.changeText(screen.getByLabelText('Name'), 'Weekend camping')
+    await changeFieldText('Name', 'Weekend camping')
     await pressButton('Save')
 
     expect(await screen.findByRole('button', { name: 'Weekend camping, 2 rows' })).toBeOnTheScreen()
@@ -110,7 +112,7 @@ describe('a saved template', () => {
     await chooseAction('Rename')
     services.connection.isDiskFull = true
 
-    await fireEvent.changeText(screen.getByLabelText('Name'), 'Weekend camping')
+    await changeFieldText('Name', 'Weekend camping')
     await pressButton('Save')
 
     await screen.findByText('Couldn’t save your change. Try again.')

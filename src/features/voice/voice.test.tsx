@@ -74,7 +74,7 @@ describe('a queued request', () => {
   })
 })
 
-test('the assistant has the tables by the time the app is inactive', async () => {
+test('the tables are published to the assistant when the app becomes inactive', async () => {
   const { services } = await setUpTables()
   await renderApp(services)
 

@@ -5,9 +5,6 @@ import { createTestServices } from '../../../test/renderApp'
 import { seedTable, setItemChecked } from '../../../test/tableHelpers'
 import { useWidgetPublisher } from './useWidgetPublisher'
 
-beforeEach(() => jest.useFakeTimers())
-afterEach(() => jest.useRealTimers())
-
 async function mountPublisher() {
   const services = createTestServices()
   const tableId = await seedTable(services, 'Bag', ['x', 'y'])

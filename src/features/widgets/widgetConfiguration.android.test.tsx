@@ -61,7 +61,7 @@ test('a choice that cannot be saved shows an error', async () => {
 
   await pressByRole('radio', 'Gym bag')
 
-  expect(screen.getByRole('alert')).toHaveTextContent('The widget could not be set up. Try again.')
+  expect(screen.getByRole('alert')).toHaveTextContent('Couldn’t set up the widget. Try again.')
 })
 
 test('Retry lists the tables after the database failed to open', async () => {
