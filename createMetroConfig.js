@@ -9,7 +9,6 @@ const { withNativeWind } = require('nativewind/metro')
 function createMetroConfig(projectRoot) {
   return withNativeWind(getDefaultConfig(projectRoot), {
     input: path.join(__dirname, 'src/design/global.css'),
-    configPath: path.join(__dirname, 'tailwind.config.js'),
     inlineRem: 16,
     disableTypeScriptGeneration: true,
   })

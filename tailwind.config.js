@@ -1,3 +1,4 @@
+const path = require('node:path')
 const tokens = require('./src/design/tokens.json')
 
 /** Maps each token to the variable that `ThemeProvider` sets: `primaryTint` is `bg-primary-tint`. */
@@ -10,10 +11,9 @@ const colors = Object.fromEntries(
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
-  content: {
-    relative: true,
-    files: ['./app/**/*.tsx', './src/**/*.{ts,tsx}', './dev/**/*.tsx'],
-  },
+  content: ['app/**/*.tsx', 'src/**/*.{ts,tsx}', 'dev/**/*.tsx'].map((pattern) =>
+    path.join(__dirname, pattern),
+  ),
   darkMode: 'class',
   presets: [require('nativewind/preset')],
   // Android selects a bundled font by family alone, so `font-bold` sets a family, not a weight.
