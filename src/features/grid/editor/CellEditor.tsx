@@ -1,10 +1,9 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react'
 import { TextInput, View } from 'react-native'
 import { useSnackbarStore } from '@/components/ui/snackbarStore'
-import { MAX_FONT_SCALE } from '@/components/ui/Text'
 import { useTheme } from '@/design/ThemeProvider'
 import { cn } from '@/lib/cn'
-import { COLUMN_CLASSES, getCellTextClasses } from '../list/columnClasses'
+import { COLUMN_CLASSES, getCellTextClasses, MAX_CELL_FONT_SCALES } from '../list/columnClasses'
 import { scrollFrameIntoView, type ListRef } from '../list/listGeometry'
 import { RowOverlay } from '../list/RowOverlay'
 import type { EditorState, RowFrame } from '../state/gridState'
@@ -56,7 +55,7 @@ export function CellEditor({ editor, frame, listRef }: CellEditorProps): ReactNo
           returnKeyType="next"
           scrollEnabled={false}
           textAlignVertical="top"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_CELL_FONT_SCALES[column]}
           cursorColor={colors.primary}
           onBlur={() => stopEditing(grid)}
           className={cn(getCellTextClasses(column, hasHandle), 'absolute inset-0 text-foreground')}

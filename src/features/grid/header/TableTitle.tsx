@@ -39,7 +39,7 @@ export function TableTitle(): ReactNode {
         <Text role="heading" variant="tableTitle" numberOfLines={2} maxFontSizeMultiplier={1.3}>
           {table.name}
         </Text>
-        <View className="min-h-[22px] flex-row flex-wrap items-center gap-x-2">
+        <View className="min-h-[22px] flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
           <ProgressText />
           <NextResetBadge table={table} />
         </View>

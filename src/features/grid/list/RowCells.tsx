@@ -71,7 +71,11 @@ export function RowCells({ rowId }: { rowId: string }): ReactNode {
         role="button"
         aria-label={`${row.categoryLabel}: ${row.category || EMPTY_CELL_LABEL}`}
         onPress={() => editCell(grid, rowId, 'category')}
-        className={cn(COLUMN_CLASSES.category, 'justify-start active:bg-muted')}
+        className={cn(
+          COLUMN_CLASSES.category,
+          'justify-start active:bg-muted',
+          row.editedColumn !== 'category' && 'px-1.5',
+        )}
       >
         {row.editedColumn === 'category' ? (
           <CellTextSizer column="category" />
@@ -81,7 +85,7 @@ export function RowCells({ rowId }: { rowId: string }): ReactNode {
               isMultiline
               label={row.category}
               color={row.categoryColor}
-              className="mx-1.5 mb-[11px] mt-3"
+              className="mb-[11px] mt-3"
             />
           )
         )}

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod'
 import type { ReactNode } from 'react'
 import { Controller, useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 import * as z from 'zod/mini'
 import { SheetActions } from '@/components/ui/SheetActions'
 import { TextField } from '@/components/ui/TextField'
@@ -42,26 +43,32 @@ export function RenameColumnsForm({ table, onClose }: RenameColumnsFormProps): R
 
   return (
     <>
-      {LABEL_FIELDS.map((name) => (
-        <Controller
-          key={name}
-          control={control}
-          name={name}
-          render={({ field, fieldState }) => (
-            <TextField
-              ref={field.ref}
-              selectTextOnFocus
-              label={t(`grid.columns.${name}`)}
-              value={field.value}
-              error={fieldState.error?.message}
-              returnKeyType={name === 'itemLabel' ? 'done' : 'next'}
-              submitBehavior="submit"
-              onChangeText={field.onChange}
-              onSubmitEditing={() => (name === 'itemLabel' ? submitForm() : setFocus('itemLabel'))}
+      <View className="flex-row gap-2">
+        {LABEL_FIELDS.map((name) => (
+          <View key={name} className="flex-1">
+            {' '}
+            <Controller
+              control={control}
+              name={name}
+              render={({ field, fieldState }) => (
+                <TextField
+                  ref={field.ref}
+                  selectTextOnFocus
+                  label={t(`grid.columns.${name}`)}
+                  value={field.value}
+                  error={fieldState.error?.message}
+                  returnKeyType={name === 'itemLabel' ? 'done' : 'next'}
+                  submitBehavior="submit"
+                  onChangeText={field.onChange}
+                  onSubmitEditing={() =>
+                    name === 'itemLabel' ? submitForm() : setFocus('itemLabel')
+                  }
+                />
+              )}
             />
-          )}
-        />
-      ))}
+          </View>
+        ))}
+      </View>
       <SheetActions action={{ label: t('common.save'), onPress: submitForm }} onCancel={onClose} />
     </>
   )
