@@ -1,6 +1,6 @@
+import { createStore } from 'zustand/vanilla'
 import type { WidgetTable, WidgetTap } from '@/domain/widgetData'
 import type { WidgetHost } from '@/platform/widgets/WidgetHost'
-import { createStore } from 'zustand/vanilla'
 
 interface SharedContainer {
   tables: WidgetTable[]

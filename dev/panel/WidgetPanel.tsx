@@ -1,3 +1,6 @@
+import { useState, type ReactNode } from 'react'
+import { ScrollView, View } from 'react-native'
+import { useStore } from 'zustand'
 import { Card } from '@/components/ui/Card'
 import { Checkbox } from '@/components/ui/Checkbox'
 import { Chip } from '@/components/ui/Chip'
@@ -9,9 +12,6 @@ import { applyRowOrder, MAX_VISIBLE_ROW_COUNT } from '@/domain/widgetRows'
 import { reportSaveFailure } from '@/features/app/reportSaveFailure'
 import { useServices } from '@/features/app/services'
 import { publishWidgets } from '@/features/widgets/publishWidgets'
-import { useState, type ReactNode } from 'react'
-import { ScrollView, View } from 'react-native'
-import { useStore } from 'zustand'
 import type { FakeWidgetHost } from '../fakes/FakeWidgetHost'
 
 /** Lists the published widget data. A tap reaches the app through the shared container. */

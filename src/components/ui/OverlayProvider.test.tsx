@@ -89,11 +89,7 @@ describe('name sheet', () => {
 })
 
 describe('snackbar', () => {
-  beforeEach(async () => {
-    jest.useFakeTimers()
-    await renderWithOverlays(<ScreenWithSheet isOpen={false} />)
-  })
-  afterEach(() => jest.useRealTimers())
+  beforeEach(() => renderWithOverlays(<ScreenWithSheet isOpen={false} />))
 
   test.each([
     [7999, 1],
