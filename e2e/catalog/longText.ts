@@ -55,7 +55,7 @@ export const longText: ScreenState[] = [
   {
     name: 'template',
     expectedText: 'Use this template',
-    runSteps: (page) => openTable(page, 'Table menu', 'Save as template', 'View', /, 40 rows$/),
+    runSteps: (page) => openTable(page, 'Table menu', 'Save as template', 'View'),
   },
   {
     name: 'search',

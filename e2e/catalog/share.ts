@@ -29,6 +29,11 @@ export const share: ScreenState[] = [
     runSteps: (page) => navigateTo(page, '/add-row?table=groceries&text=Milk'),
   },
   {
+    name: 'voice-ambiguous-table',
+    expectedText: 'Which table?',
+    runSteps: (page) => navigateTo(page, '/add-row?table=bag&text=Socks'),
+  },
+  {
     name: 'voice-table-not-found',
     expectedText: 'Table not found',
     runSteps: (page) => navigateTo(page, '/add-row?table=Garage&text=Rope'),

@@ -6,6 +6,7 @@ import { longPressByRole, tapButtons } from './steps'
 async function saveTemplate(page: Page) {
   await longPressByRole(page, 'button', /^Lisbon trip/)
   await tapButtons(page, 'Save as template', 'View')
+  await navigateTo(page, '/templates')
 }
 
 export const templates: ScreenState[] = [

@@ -101,7 +101,7 @@ export const SearchResultRow = memo(function SearchResultRow({
           <CategoryTag
             label={<HighlightedText row={row} column="category" query={query} />}
             color={categoryColor ?? 'slate'}
-            className="max-w-[45%] self-center"
+            className="max-w-[50%] self-center"
           />
         )}
       </Pressable>
