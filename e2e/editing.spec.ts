@@ -1,5 +1,6 @@
+import { reloadApp, tapButton } from './appPage'
 import { expect, test } from './fixtures'
-import { expectRows, openNewTable, pasteText, reloadApp, tapButton } from './gridPage'
+import { expectRows, openNewTable, pasteText } from './gridPage'
 
 async function createBlankTable(page, name) {
   await tapButton(page, 'Blank table')

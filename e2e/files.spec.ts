@@ -1,15 +1,16 @@
 import { readFile } from 'node:fs/promises'
 import type { Page } from '@playwright/test'
+import { tapButton } from './appPage'
 import { expect, test } from './fixtures'
 
 const CSV_TEXT = '\ufeffchecked,Room,Task\r\ntrue,Café,"Mop, then dry"\r\nfalse,,\'=1+1\r\n'
 
 async function previewImport(page: Page) {
   await page.getByRole('tab', { name: 'Settings' }).tap()
-  await page.getByRole('button', { name: 'Import a file' }).tap()
+  await tapButton(page, 'Import a file')
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
-    page.getByRole('button', { name: 'Choose a file' }).tap(),
+    tapButton(page, 'Choose a file'),
   ])
   await chooser.setFiles({
     name: 'Chores.csv',
@@ -20,12 +21,12 @@ async function previewImport(page: Page) {
 
 test('an imported CSV file exports byte for byte', async ({ page }) => {
   await previewImport(page)
-  await page.getByRole('button', { name: 'Import 2 rows' }).tap()
+  await tapButton(page, 'Import 2 rows')
 
-  await page.getByRole('button', { name: 'Export' }).tap()
+  await tapButton(page, 'Export')
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    page.getByRole('button', { name: 'Share file' }).tap(),
+    tapButton(page, 'Share file'),
   ])
 
   expect(await readFile(await download.path(), 'utf8')).toBe(CSV_TEXT)
@@ -35,7 +36,7 @@ test('a double-tapped Import creates one table', async ({ page }) => {
   await previewImport(page)
 
   await page.getByRole('button', { name: 'Import 2 rows' }).dblclick()
-  await page.getByRole('button', { name: 'Back', exact: true }).tap()
+  await tapButton(page, 'Back')
   await page.getByRole('tab', { name: 'Tables' }).tap()
 
   await expect(page.getByRole('button', { name: /^Chores/ })).toHaveCount(1)

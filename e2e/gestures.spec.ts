@@ -1,5 +1,7 @@
+import { createNumberedItems } from '../test/createNumberedItems'
+import { reloadApp } from './appPage'
 import { expect, test } from './fixtures'
-import { expectRows, getVisibleRows, openNewTable, reloadApp } from './gridPage'
+import { expectRows, getVisibleRows, openNewTable } from './gridPage'
 import { startTouchDrag } from './touchInput'
 
 const ITEMS = ['Milk', 'Bread', 'Eggs']
@@ -61,16 +63,15 @@ test('dragging a handle moves the row', async ({ page }) => {
 })
 
 test('a row held at the bottom edge scrolls to the end of the list', async ({ page }) => {
-  await openNewTable(
-    page,
-    Array.from({ length: 40 }, (_, index) => `Row ${index + 1}`),
-  )
+  await openNewTable(page, createNumberedItems(40))
 
   const endTouch = await startTouchDrag(page.getByTestId('drag-handle').first(), { x: 0, y: 590 })
   await expect(page.getByRole('button', { name: 'Add row' })).toBeInViewport({ ratio: 1 })
   await endTouch()
 
-  await expect.poll(async () => (await getVisibleRows(page)).slice(-2)).toEqual(['Row 40', 'Row 1'])
+  await expect
+    .poll(async () => (await getVisibleRows(page)).slice(-2))
+    .toEqual(['Item 40', 'Item 1'])
 })
 
 test('lifting the top row of a scrolled list does not scroll it', async ({ page }) => {

@@ -1,17 +1,10 @@
 import type { Page } from '@playwright/test'
+import { navigateTo, seedTable } from './appPage'
 import { expect } from './fixtures'
 
 export async function openNewTable(page: Page, items: string[]) {
-  const rows = items.map((item) => ({ checked: false, category: '', item }))
-  await page.evaluate(
-    async (table) => retickDev.navigate(`/table/${await retickDev.createTable(table)}`),
-    { name: 'Groceries', rows },
-  )
+  await navigateTo(page, `/table/${await seedTable(page, 'Groceries', items)}`)
   await expect(page.getByRole('button', { name: 'Table menu' })).toBeVisible()
-}
-
-export function tapButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).tap()
 }
 
 /** Returns the label of each mounted row from top to bottom, with `*` if it is checked. */
@@ -34,10 +27,4 @@ export function expectRows(page: Page, expectedRows: string[]) {
 export async function pasteText(page: Page, text: string) {
   await page.evaluate((value) => navigator.clipboard.writeText(value), text)
   await page.keyboard.press('ControlOrMeta+V')
-}
-
-/** Reloads the page once the queued writes have committed. */
-export async function reloadApp(page: Page) {
-  await page.evaluate(() => retickDev.services.database.queryAll('SELECT 1'))
-  await page.reload()
 }

@@ -1,7 +1,8 @@
+import { seedTable, tapButton } from './appPage'
 import { test } from './fixtures'
-import { expectRows, tapButton } from './gridPage'
+import { expectRows } from './gridPage'
 
-test.beforeEach(({ page }) => page.evaluate(() => retickDev.createTable({ name: 'Groceries' })))
+test.beforeEach(({ page }) => seedTable(page, 'Groceries'))
 
 test('a double-tapped Add appends the shared lines once', async ({ page }) => {
   await page.evaluate(() => retickDev.services.shareReceiver.shareText('Milk\n- Bread'))

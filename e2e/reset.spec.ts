@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test'
+import { reloadApp, tapButton, waitForWrites } from './appPage'
 import { expect, test } from './fixtures'
-import { expectRows, openNewTable, reloadApp, tapButton } from './gridPage'
+import { expectRows, openNewTable } from './gridPage'
 import { startTouchDrag } from './touchInput'
 
 test.beforeEach(async ({ page }) => {
@@ -12,11 +13,9 @@ test.beforeEach(async ({ page }) => {
 
 async function runWeek(page: Page, checkedItems: string[]) {
   for (const name of checkedItems) await page.getByRole('checkbox', { name }).tap()
-  await page.evaluate(async () => {
-    // The query waits for the queued checks, which read the clock when they run.
-    await retickDev.services.database.queryAll('SELECT 1')
-    await retickDev.advanceClock(7 * 24 * 60)
-  })
+  // A queued check reads the clock when it runs.
+  await waitForWrites(page)
+  await page.evaluate(() => retickDev.advanceClock(7 * 24 * 60))
   await expectRows(page, ['Horn', 'Oil'])
 }
 

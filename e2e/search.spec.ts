@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test'
 import { createNumberedItems } from '../test/createNumberedItems'
+import { seedTable, tapButton } from './appPage'
 import { expect, test } from './fixtures'
 
 /** Creates a table named Stockroom and searches it. */
 async function searchItems(page: Page, items: string[], query: string) {
-  const rows = items.map((item) => ({ checked: false, category: '', item }))
-  await page.evaluate((table) => retickDev.createTable(table), { name: 'Stockroom', rows })
-  await page.getByRole('button', { name: 'Search all tables' }).tap()
+  await seedTable(page, 'Stockroom', items)
+  await tapButton(page, 'Search all tables')
   await page.getByRole('searchbox').fill(query)
 }
 
@@ -26,7 +26,7 @@ test('a result opens its table at row 1,900 among rows of different heights', as
   )
   await searchItems(page, items, '1900')
 
-  await page.getByRole('button', { name: 'Item 1900, in Stockroom' }).tap()
+  await tapButton(page, 'Item 1900, in Stockroom')
 
   await expect(page.getByRole('button', { name: 'Item: Item 1900' })).toBeInViewport({ ratio: 1 })
 })

@@ -1,18 +1,17 @@
+import { tapButton } from './appPage'
 import { expect, test } from './fixtures'
+import { openNewTable } from './gridPage'
 
 test.beforeEach(async ({ page }) => {
-  await page.evaluate(async () => {
-    const rows = [{ checked: false, category: 'Bakery', item: 'Bread' }]
-    retickDev.navigate(`/table/${await retickDev.createTable({ name: 'Groceries', rows })}`)
-  })
-  await page.getByRole('button', { name: 'Add row' }).tap()
+  await openNewTable(page, ['Bread'])
+  await tapButton(page, 'Add row')
   await expect(page.getByRole('textbox')).toBeFocused()
 })
 
 test('typing continues in the next row after a tap on a suggestion', async ({ page }) => {
   await page.keyboard.type('Gr')
 
-  await page.getByRole('button', { name: 'Use “Greek yogurt”' }).tap()
+  await tapButton(page, 'Use “Greek yogurt”')
   await page.keyboard.type('Eggs')
 
   await expect(page.getByRole('textbox')).toHaveValue('Eggs')

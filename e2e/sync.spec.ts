@@ -1,7 +1,8 @@
+import { seedTable } from './appPage'
 import { expect, test } from './fixtures'
 
-test('sync stays on after a restart, and an emptied drive loses no table', async ({ page }) => {
-  await page.evaluate(() => retickDev.createTable({ name: 'Gym bag' }))
+test('a table survives the sync with an emptied drive after a restart', async ({ page }) => {
+  await seedTable(page, 'Gym bag')
   await page.getByRole('tab', { name: 'Settings' }).tap()
   await page.getByRole('switch', { name: 'Sync with iCloud Drive' }).click()
   await expect(page.getByText(/^Up to date/)).toBeVisible()

@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test'
+import { seedTable, tapButton } from './appPage'
 import { expect, test } from './fixtures'
-import { tapButton } from './gridPage'
 import { startTouchDrag } from './touchInput'
 
 async function openActionsSheet(page: Page) {
-  await page.evaluate(() => retickDev.createTable({ name: 'Gym bag' }))
+  await seedTable(page, 'Gym bag')
   await page.getByRole('button', { name: /^Gym bag/ }).click({ delay: 1000 })
   // A trial click waits until the sheet has stopped moving and accepts touches.
   await page.getByRole('dialog').click({ trial: true })
