@@ -18,9 +18,9 @@ beforeAll(() => {
 
 afterAll(() => fs.rmSync(outputDirectory, { recursive: true }))
 
-function getBundlePath(platform: string): string {
-  const metadata = JSON.parse(fs.readFileSync(path.join(outputDirectory, 'metadata.json'), 'utf8'))
-  return path.join(outputDirectory, metadata.fileMetadata[platform].bundle)
+function getBundlePath(platform: string, directory = outputDirectory): string {
+  const metadata = JSON.parse(fs.readFileSync(path.join(directory, 'metadata.json'), 'utf8'))
+  return path.join(directory, metadata.fileMetadata[platform].bundle)
 }
 
 /** Returns the bundled modules under `directory`, which is relative to the repository root. */
@@ -52,4 +52,14 @@ test.each(IOS_ONLY_DIRECTORIES)('only the iOS bundle contains %s', (directory) =
 
 test('the Android bundle is at most 7 MB', () => {
   expect(fs.statSync(getBundlePath('android')).size).toBeLessThanOrEqual(7_000_000)
+})
+
+// Bytecode contains the stylesheet's strings even without the call, so this test reads JavaScript.
+test('the bundle injects the compiled NativeWind styles', () => {
+  const directory = path.join(outputDirectory, 'javascript')
+  runExpo(REPOSITORY_ROOT, ['export', '-p', 'android', '--no-bytecode', '--output-dir', directory])
+
+  const code = fs.readFileSync(getBundlePath('android', directory), 'utf8')
+
+  expect(code.includes('injectData)({"$compiled":true')).toBe(true)
 })
