@@ -46,7 +46,6 @@ export function RenameColumnsForm({ table, onClose }: RenameColumnsFormProps): R
       <View className="flex-row gap-2">
         {LABEL_FIELDS.map((name) => (
           <View key={name} className="flex-1">
-            {' '}
             <Controller
               control={control}
               name={name}
