@@ -18,7 +18,7 @@ export const tableMenu: ScreenState[] = [
     isKeyboardOpen: true,
     async runSteps(page) {
       await openMenuItem(page, /^Rename columns/)
-      await page.getByRole('textbox', { name: 'Category column' }).fill('Where each item is stored')
+      await page.getByRole('textbox', { name: 'Category' }).fill('Where each item is stored')
       await tapButtons(page, 'Save')
     },
   },

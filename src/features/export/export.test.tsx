@@ -16,8 +16,8 @@ beforeEach(async () => {
 describe('after renaming the columns to Room and Task', () => {
   beforeEach(async () => {
     await pressMenuItem('Rename columns')
-    await changeFieldText('Category column', 'Room')
-    await changeFieldText('Item column', 'Task')
+    await changeFieldText('Category', 'Room')
+    await changeFieldText('Item', 'Task')
     await pressButton('Save')
   })
 

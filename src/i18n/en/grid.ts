@@ -57,8 +57,8 @@ export const grid = {
     pastRuns: 'Past runs',
   },
   columns: {
-    categoryLabel: 'Category column',
-    itemLabel: 'Item column',
+    categoryLabel: 'Category',
+    itemLabel: 'Item',
     invalidLength: 'Use 1 to {{maxLength}} characters',
   },
   category: {
