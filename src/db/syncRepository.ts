@@ -1,4 +1,3 @@
-import type { Timestamp } from '@/domain/localTime'
 import type { Queryable, Transaction } from './database'
 import { upsertRecords } from './upsertRecords'
 
@@ -11,12 +10,6 @@ export interface SyncFileRecord {
   tableId: string | null
   /** The revision at which the local table equaled the file. Null if they differ. */
   tableRevision: number | null
-}
-
-interface CorruptSyncFile {
-  tableId: string
-  text: string
-  createdAt: Timestamp
 }
 
 const COLUMNS = ['fileId', 'fileVersion', 'tableId', 'tableRevision']
@@ -70,31 +63,4 @@ export async function hasUnsyncedTables(database: Queryable): Promise<boolean> {
     'SELECT id, revision FROM checklistTables EXCEPT SELECT tableId, tableRevision FROM syncFiles',
   )
   return tables.length > 0
-}
-
-/** Stores the same text once, however often its repair is retried. */
-export function insertCorruptSyncFile(
-  transaction: Transaction,
-  { tableId, text, createdAt }: CorruptSyncFile,
-): Promise<void> {
-  return transaction.execute(
-    `INSERT INTO corruptSyncFiles (tableId, text, createdAt) SELECT ?1, ?2, ?3
-     WHERE NOT EXISTS (SELECT 1 FROM corruptSyncFiles WHERE tableId = ?1 AND text = ?2)`,
-    [tableId, text, createdAt],
-  )
-}
-
-export function listCorruptSyncFiles(database: Queryable): Promise<CorruptSyncFile[]> {
-  return database.queryAll('SELECT tableId, text, createdAt FROM corruptSyncFiles ORDER BY id')
-}
-
-export async function countCorruptSyncFiles(database: Queryable): Promise<number> {
-  return (await database.queryAll('SELECT id FROM corruptSyncFiles')).length
-}
-
-export function removeCorruptSyncFilesBefore(
-  transaction: Transaction,
-  threshold: Timestamp,
-): Promise<void> {
-  return transaction.execute('DELETE FROM corruptSyncFiles WHERE createdAt < ?', [threshold])
 }

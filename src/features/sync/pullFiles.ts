@@ -1,6 +1,6 @@
+import { insertCorruptSyncFile } from '@/db/corruptSyncFileRepository'
 import {
   findTableRevision,
-  insertCorruptSyncFile,
   listSyncFileRecords,
   removeSyncFileRecordsExcept,
   saveSyncFileRecord,

@@ -1,5 +1,5 @@
+import { removeCorruptSyncFilesBefore } from '@/db/corruptSyncFileRepository'
 import { readSettings, saveSettings } from '@/db/settingsRepository'
-import { removeCorruptSyncFilesBefore } from '@/db/syncRepository'
 import { getPurgeThreshold } from '@/domain/purge'
 import { runCommand } from '@/features/app/commandContext'
 import { updateSettings } from '@/features/app/updateSettings'

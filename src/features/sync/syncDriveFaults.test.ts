@@ -1,4 +1,4 @@
-import { listCorruptSyncFiles } from '@/db/syncRepository'
+import { listCorruptSyncFiles } from '@/db/corruptSyncFileRepository'
 import { CloudDriveError } from '@/platform/cloudDrive/CloudDrive'
 import type { FakeCloudDrive } from '../../../test/FakeCloudDrive'
 import {
