@@ -19,7 +19,8 @@ textarea {
 }
 
 /* Tailwind's reset would override placeholderTextColor. */
-::placeholder {
+::placeholder,
+:placeholder-shown {
   color: var(--placeholderTextColor) !important;
 }
 

@@ -136,7 +136,7 @@ test.each(['', 'x'.repeat(21)])('rejects the column label "%s"', async (label) =
   await renderTable(['Milk'])
   await pressMenuItem('Rename columns')
 
-  await changeFieldText('Item column', label)
+  await changeFieldText('Item', label)
   await pressButton('Save')
 
   expect(screen.getByText('Use 1 to 20 characters')).toBeOnTheScreen()
