@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react'
 import { Pressable, StyleSheet, Text, View } from 'react-native'
 import { create } from 'zustand'
 import type { RowContent } from '@/domain/row'
+import { DRAW_DISTANCE } from '@/features/grid/list/GridList'
 
 const styles = StyleSheet.create({
   screen: { position: 'absolute', inset: 0, backgroundColor: 'white' },
@@ -45,7 +46,12 @@ export function BaselineList(): ReactNode {
   if (rows.length === 0) return null
   return (
     <View style={styles.screen}>
-      <FlashList testID="grid-list" data={rows} renderItem={renderRow} />
+      <FlashList
+        testID="grid-list"
+        data={rows}
+        renderItem={renderRow}
+        drawDistance={DRAW_DISTANCE}
+      />
     </View>
   )
 }

@@ -6,12 +6,16 @@ import { TableIcon } from '@/components/ui/TableIcon'
 import { Text } from '@/components/ui/Text'
 import type { TableSummary } from '@/db/tableSummaryRepository'
 import { useSidebarWidth } from '@/design/layout'
+import { truncateText } from '@/domain/text'
 import { ScheduleBadge } from '@/features/reset/ScheduleBadge'
 import { useScheduleSummary } from '@/features/reset/useScheduleSummary'
 import { cn } from '@/lib/cn'
 
 /** In a narrower list, the count moves under the ring. Larger text raises this width. */
 const INLINE_COUNT_MIN_WIDTH = 350
+
+/** More than one line holds. The text engine shapes even the characters that it then clips. */
+const MAX_PREVIEW_LENGTH = 80
 
 interface TableCardProps {
   summary: TableSummary
@@ -60,7 +64,7 @@ export function TableCard({
         {hasSchedule && <ScheduleBadge schedule={table.schedule} />}
         {!hasSchedule && previewItems.length > 0 && (
           <Text variant="caption" numberOfLines={1}>
-            {previewItems.join(', ')}
+            {truncateText(previewItems.join(', '), MAX_PREVIEW_LENGTH)}
           </Text>
         )}
       </View>

@@ -23,6 +23,9 @@ import { useSwipeToDelete } from './useSwipeToDelete'
 /** How many rows show above a search result. */
 const CONTEXT_ROW_COUNT = 2
 
+/** Four rows on each side of the viewport. A sort or a filter draws every mounted row again. */
+export const DRAW_DISTANCE = 192
+
 // By default FlashList follows its first visible row, which would scroll after a sort or a drag.
 const FIXED_SCROLL_OFFSET = { disabled: true }
 
@@ -95,6 +98,7 @@ export function GridList(): ReactNode {
           data={rowIds}
           renderItem={renderRow}
           keyExtractor={getRowKey}
+          drawDistance={DRAW_DISTANCE}
           initialScrollIndex={initialScrollIndex}
           ListFooterComponent={GridFooter}
           renderScrollComponent={renderScrollView}

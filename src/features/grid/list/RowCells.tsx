@@ -1,18 +1,17 @@
 import type { ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
-import { CategoryTag } from '@/components/ui/CategoryTag'
 import { Checkbox } from '@/components/ui/Checkbox'
 import { Text } from '@/components/ui/Text'
 import { i18n } from '@/i18n'
 import { cn } from '@/lib/cn'
-import { CellTextSizer } from '../editor/CellTextSizer'
 import { commitCell } from '../editor/commitCell'
-import { editCell } from '../editor/editorActions'
 import { toggleRow } from '../state/rowActions'
 import { useGrid, useGridState } from '../state/useGrid'
+import { CategoryCell } from './CategoryCell'
 import { COLUMN_CLASSES, getCellTextClasses } from './columnClasses'
 import { DragHandle } from './DragHandle'
 import { getRowActionProps } from './rowAccessibility'
+import { TextCell } from './TextCell'
 
 const EMPTY_CELL_LABEL = i18n.t('grid.emptyCell')
 
@@ -67,47 +66,27 @@ export function RowCells({ rowId }: { rowId: string }): ReactNode {
       >
         <Checkbox isChecked={row.checked} color={row.color} isAnimated={row.isRecentlyChecked} />
       </Pressable>
-      <Pressable
-        role="button"
+      <CategoryCell
+        rowId={rowId}
+        category={row.category}
+        color={row.categoryColor}
+        isEdited={row.editedColumn === 'category'}
         aria-label={`${row.categoryLabel}: ${row.category || EMPTY_CELL_LABEL}`}
-        onPress={() => editCell(grid, rowId, 'category')}
-        className={cn(
-          COLUMN_CLASSES.category,
-          'justify-start active:bg-muted',
-          row.editedColumn !== 'category' && 'px-1.5',
-        )}
-      >
-        {row.editedColumn === 'category' ? (
-          <CellTextSizer column="category" />
-        ) : (
-          row.category !== '' && (
-            <CategoryTag
-              isMultiline
-              label={row.category}
-              color={row.categoryColor}
-              className="mb-[11px] mt-3"
-            />
-          )
-        )}
-      </Pressable>
-      <Pressable
+      />
+      <TextCell
         {...actionProps}
-        role="button"
+        rowId={rowId}
+        column="item"
+        isEdited={row.editedColumn === 'item'}
         aria-label={`${row.itemLabel}: ${spokenItem}`}
-        onPress={() => editCell(grid, rowId, 'item')}
-        className={cn(COLUMN_CLASSES.item, 'justify-start active:bg-muted')}
       >
-        {row.editedColumn === 'item' ? (
-          <CellTextSizer column="item" />
-        ) : (
-          <Text
-            tone={row.checked && !row.isMarked ? 'muted' : 'default'}
-            className={cn(getCellTextClasses('item', row.isMovable), row.checked && 'line-through')}
-          >
-            {row.item}
-          </Text>
-        )}
-      </Pressable>
+        <Text
+          tone={row.checked && !row.isMarked ? 'muted' : 'default'}
+          className={cn(getCellTextClasses('item', row.isMovable), row.checked && 'line-through')}
+        >
+          {row.item}
+        </Text>
+      </TextCell>
       {row.isMovable && <DragHandle />}
     </View>
   )
