@@ -4,7 +4,7 @@ import { LAUNCH_OPTIONS, PHONE_OPTIONS } from './e2e/browserOptions'
 const PORT = 8090
 
 /** Set E2E_BASE_URL to test a running dev server instead of a fresh export. */
-const { E2E_BASE_URL } = process.env
+const E2E_BASE_URL = process.env.E2E_BASE_URL
 
 export default defineConfig({
   testDir: 'e2e',
