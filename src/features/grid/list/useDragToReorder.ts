@@ -41,7 +41,6 @@ export function useDragToReorder(listRef: ListRef, isEnabled: boolean): DragToRe
   }
 
   const gesture = usePanGesture({
-    testID: 'drag-row',
     enabled: isEnabled,
     // Less than the distance at which the native scroll view takes the touch.
     activeOffsetY: [-3, 3],

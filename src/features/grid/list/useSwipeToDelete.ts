@@ -32,7 +32,6 @@ export function useSwipeToDelete(listRef: ListRef, isEnabled: boolean): SwipeToD
   }
 
   const gesture = usePanGesture({
-    testID: 'swipe-row',
     enabled: isEnabled,
     activeOffsetX: -12,
     failOffsetX: 12,
