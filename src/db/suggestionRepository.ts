@@ -3,7 +3,7 @@ import type { Queryable } from './database'
 
 /**
  * Bounds the time of a query, since writes queue behind it. If more rows share a prefix, only the
- * alphabetically first are ranked, and a longer prefix reaches the others.
+ * first found are ranked, and a longer prefix reaches the others.
  */
 const MAX_SCANNED_ROW_COUNT = 500
 
@@ -26,7 +26,7 @@ const SELECT_USED_ITEMS = `
   WITH tableUses AS (
     SELECT foldedItem, item, itemTimestamp, category, categoryTimestamp FROM checklistRows
     WHERE foldedItem BETWEEN ? AND ? AND deletedAt IS NULL AND NOT (tableId = ? AND id = ?)
-      AND tableId NOT IN (SELECT id FROM checklistTables WHERE deletedAt IS NOT NULL)
+      AND tableId IN (SELECT id FROM checklistTables WHERE deletedAt IS NULL)
     LIMIT ${MAX_SCANNED_ROW_COUNT}
   ), templateUses AS (
     SELECT foldedItem, item, 0, category, 0 FROM templateRows WHERE foldedItem BETWEEN ? AND ?

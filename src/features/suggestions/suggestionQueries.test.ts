@@ -164,7 +164,7 @@ describe('in an Item cell', () => {
 
     expect(steps.filter((step) => /checklistRows|templateRows/.test(step))).toEqual([
       'SEARCH checklistRows USING INDEX liveRowsByPosition (tableId=?)',
-      'SEARCH checklistRows USING INDEX liveRowsByFoldedItem (foldedItem>? AND foldedItem<?)',
+      'SEARCH checklistRows USING INDEX liveRowsByFoldedItem (tableId=? AND foldedItem>? AND foldedItem<?)',
       'SEARCH templateRows USING INDEX templateRowsByFoldedItem (foldedItem>? AND foldedItem<?)',
       'SEARCH checklistRows USING INDEX sqlite_autoindex_checklistRows_1 (tableId=? AND id=?)',
     ])
