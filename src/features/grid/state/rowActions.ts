@@ -1,7 +1,7 @@
 import { getMovePositions } from '@/domain/positions'
 import { reportSaveFailure } from '@/features/app/reportSaveFailure'
+import { describeEntry } from '@/features/history/describeEntry'
 import { showUndoSnackbar } from '@/features/history/showUndoSnackbar'
-import { i18n } from '@/i18n'
 import { playLightHaptic, playSuccessHaptic } from '@/platform/haptics'
 import { clearChecks, deleteRow, moveRow, setRowsChecked } from '../rowCommands'
 import { shortenForMessage } from '../shortenForMessage'
@@ -69,16 +69,16 @@ function showUndoableEdit(
 export function uncheckRows(grid: Grid, category?: string): void {
   const rowIds = findRowIds(grid, true, category)
   const write = clearChecks(grid.context, { tableId: grid.tableId, category })
-  const message = i18n.t('grid.clearedChecks', { count: rowIds.length })
+  const message = describeEntry({ kind: 'clearChecks', rowCount: rowIds.length, rowText: '' })
   showUndoableEdit(grid, createCheckEdit(rowIds, false), write, message)
 }
 
 export function removeRow(grid: Grid, rowId: string): void {
   const row = grid.store.getState().view.rowsById.get(rowId)
   if (!row) return
-  const text = shortenForMessage(row.item || row.category)
+  const rowText = shortenForMessage(row.item || row.category)
   const write = deleteRow(grid.context, { tableId: grid.tableId, rowId })
-  const message = text ? i18n.t('grid.deletedRow', { text }) : i18n.t('grid.deletedEmptyRow')
+  const message = describeEntry({ kind: 'deleteRow', rowCount: 1, rowText })
   showUndoableEdit(grid, { removedRowId: rowId }, write, message)
 }
 
