@@ -1,12 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import type { ReactNode } from 'react'
-import { Controller, useForm } from 'react-hook-form'
+import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import * as z from 'zod/mini'
 import { nameSchema } from '@/lib/nameSchema'
+import { FormTextField } from './FormTextField'
 import { Sheet, type SheetProps } from './Sheet'
 import { SheetActions } from './SheetActions'
-import { TextField } from './TextField'
 
 const resolver = zodResolver(z.object({ name: nameSchema }))
 
@@ -31,22 +31,15 @@ function NameForm({ initialName, submitLabel, onSubmit, onClose }: NameFormProps
 
   return (
     <>
-      <Controller
+      <FormTextField
         control={control}
         name="name"
-        render={({ field, fieldState }) => (
-          <TextField
-            autoFocus
-            selectTextOnFocus
-            label={t('common.name')}
-            value={field.value}
-            error={fieldState.error?.message}
-            returnKeyType="done"
-            submitBehavior="submit"
-            onChangeText={field.onChange}
-            onSubmitEditing={submitForm}
-          />
-        )}
+        autoFocus
+        selectTextOnFocus
+        label={t('common.name')}
+        returnKeyType="done"
+        submitBehavior="submit"
+        onSubmitEditing={submitForm}
       />
       <SheetActions
         action={{

@@ -1,15 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import { useMemo, useState, type ReactNode } from 'react'
-import { Controller, useForm } from 'react-hook-form'
+import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import * as z from 'zod/mini'
 import { Button } from '@/components/ui/Button'
 import { Card } from '@/components/ui/Card'
 import { FormScreen } from '@/components/ui/FormScreen'
+import { FormTextField } from '@/components/ui/FormTextField'
 import { SectionLabel } from '@/components/ui/Section'
 import { SwitchRow } from '@/components/ui/SwitchRow'
-import { TextField } from '@/components/ui/TextField'
 import { MAX_ROW_COUNT } from '@/domain/limits'
 import type { ParsedTable } from '@/domain/parseTableFile'
 import { useServices } from '@/features/app/services'
@@ -58,19 +58,11 @@ export function ImportForm({ parsedTable, isSpreadsheet }: ImportFormProps): Rea
     >
       <TablePreviewList table={table}>
         <View className="gap-3 pb-5 pt-1">
-          <Controller
+          <FormTextField
             control={control}
             name="name"
-            render={({ field, fieldState }) => (
-              <TextField
-                ref={field.ref}
-                label={t('common.name')}
-                value={field.value}
-                error={fieldState.error?.message}
-                returnKeyType="done"
-                onChangeText={field.onChange}
-              />
-            )}
+            label={t('common.name')}
+            returnKeyType="done"
           />
           {isSpreadsheet && canPromoteFirstRow(parsedTable) && (
             <Card>

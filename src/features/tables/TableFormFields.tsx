@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react'
-import { Controller, useController, type Control } from 'react-hook-form'
+import { useController, type Control } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Card } from '@/components/ui/Card'
+import { FormTextField } from '@/components/ui/FormTextField'
 import { Section } from '@/components/ui/Section'
 import { TableIcon } from '@/components/ui/TableIcon'
-import { TextField } from '@/components/ui/TextField'
 import { ColorPicker } from './ColorPicker'
 import { IconPicker } from './IconPicker'
 import type { TableFormValues } from './useTableForm'
@@ -21,24 +21,16 @@ export function TableFormFields({ control, autoFocus }: TableFormFieldsProps): R
   const { field: colorField } = useController({ control, name: 'color' })
   return (
     <View className="gap-5">
-      <Controller
+      <FormTextField
         control={control}
         name="name"
-        render={({ field, fieldState }) => (
-          <TextField
-            ref={field.ref}
-            isLabelHidden
-            autoFocus={autoFocus}
-            label={t('tables.form.name')}
-            placeholder={t('tables.form.name')}
-            value={field.value}
-            error={fieldState.error?.message}
-            leading={<TableIcon icon={iconField.value} color={colorField.value} size={52} />}
-            returnKeyType="done"
-            onChangeText={field.onChange}
-            className="min-h-[72px] font-bold text-[19px]"
-          />
-        )}
+        isLabelHidden
+        autoFocus={autoFocus}
+        label={t('tables.form.name')}
+        placeholder={t('tables.form.name')}
+        leading={<TableIcon icon={iconField.value} color={colorField.value} size={52} />}
+        returnKeyType="done"
+        className="min-h-[72px] font-bold text-[19px]"
       />
       <Section title={t('tables.form.iconAndColor')}>
         <Card className="gap-1 py-2.5">

@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import type { ReactNode } from 'react'
-import { Controller, useForm } from 'react-hook-form'
+import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import * as z from 'zod/mini'
+import { FormTextField } from '@/components/ui/FormTextField'
 import { SheetActions } from '@/components/ui/SheetActions'
-import { TextField } from '@/components/ui/TextField'
 import { MAX_LABEL_LENGTH } from '@/domain/limits'
 import type { TableRecord } from '@/domain/table'
 import { countCharacters, toSingleLine } from '@/domain/text'
@@ -46,24 +46,14 @@ export function RenameColumnsForm({ table, onClose }: RenameColumnsFormProps): R
       <View className="flex-row gap-2">
         {LABEL_FIELDS.map((name) => (
           <View key={name} className="flex-1">
-            <Controller
+            <FormTextField
               control={control}
               name={name}
-              render={({ field, fieldState }) => (
-                <TextField
-                  ref={field.ref}
-                  selectTextOnFocus
-                  label={t(`grid.columns.${name}`)}
-                  value={field.value}
-                  error={fieldState.error?.message}
-                  returnKeyType={name === 'itemLabel' ? 'done' : 'next'}
-                  submitBehavior="submit"
-                  onChangeText={field.onChange}
-                  onSubmitEditing={() =>
-                    name === 'itemLabel' ? submitForm() : setFocus('itemLabel')
-                  }
-                />
-              )}
+              selectTextOnFocus
+              label={t(`grid.columns.${name}`)}
+              returnKeyType={name === 'itemLabel' ? 'done' : 'next'}
+              submitBehavior="submit"
+              onSubmitEditing={() => (name === 'itemLabel' ? submitForm() : setFocus('itemLabel'))}
             />
           </View>
         ))}
